@@ -1,0 +1,4 @@
+/** The reader's private cloud database. */
+export interface SyncStore {
+    isSignedIn(): Promise<boolean>;
+}

@@ -1,0 +1,12 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs its tasks one at a time, in call order. A rejection reaches only its own caller. */
+export function createSerialQueue(): EnqueueTask {
+    let previousTask: Promise<unknown> = Promise.resolve();
+
+    return (task) => {
+        const result = previousTask.then(task);
+        previousTask = Promise.allSettled([result]);
+        return result;
+    };
+}

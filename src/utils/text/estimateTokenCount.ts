@@ -1,0 +1,13 @@
+const LATIN_CHARACTERS_PER_TOKEN = 3.5;
+const LAST_LATIN_CODE_UNIT = 0x024f;
+
+/** Estimates the model's token count: 3.5 Latin characters, or one code unit of any other script, per token. */
+export function estimateTokenCount(text: string): number {
+    let latinCount = 0;
+    for (let index = 0; index < text.length; index++) {
+        if (text.charCodeAt(index) <= LAST_LATIN_CODE_UNIT) {
+            latinCount++;
+        }
+    }
+    return Math.ceil(latinCount / LATIN_CHARACTERS_PER_TOKEN) + text.length - latinCount;
+}

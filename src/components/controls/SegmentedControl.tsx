@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Touchable } from "@/components/controls/Touchable";
+import { AppText } from "@/components/ui/AppText";
+
+type SegmentedControlProps<Value> = {
+    label: string;
+    options: { value: Value; label: string }[];
+    selectedValue: Value;
+    onSelect: (value: Value) => void;
+};
+
+/** A choice between two or three views of the same content. */
+export function SegmentedControl<Value extends string>({
+    label,
+    options,
+    selectedValue,
+    onSelect,
+}: SegmentedControlProps<Value>): ReactNode {
+    return (
+        <View role="radiogroup" aria-label={label} className="flex-row rounded-input bg-surface-muted">
+            {options.map((option) => {
+                const isSelected = option.value === selectedValue;
+                return (
+                    <Touchable
+                        key={option.value}
+                        role="radio"
+                        aria-checked={isSelected}
+                        aria-label={option.label}
+                        onPress={() => onSelect(option.value)}
+                        className="min-h-11 flex-1 p-[3px]"
+                    >
+                        <View
+                            className={`grow justify-center rounded-[9px] border px-2 py-1 ${isSelected ? "border-border bg-surface" : "border-surface-muted bg-surface-muted"}`}
+                        >
+                            <AppText
+                                variant="callout"
+                                color={isSelected ? "foreground" : "foreground-secondary"}
+                                className="text-center"
+                            >
+                                {option.label}
+                            </AppText>
+                        </View>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+
+/** A surface with a hairline border. The caller sets its padding. */
+export function Card({ className = "", ...props }: ViewProps): ReactNode {
+    return <View className={`rounded-card border border-border bg-surface ${className}`} {...props} />;
+}

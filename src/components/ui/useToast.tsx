@@ -1,0 +1,65 @@
+import { createToastHook } from "@gluestack-ui/toast";
+import type { ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+
+import { Toast, type ToastProps } from "@/components/ui/Toast";
+import { useErrorMessage, type DisplayableError } from "@/hooks/useErrorMessage";
+
+const SHORT_DURATION_MS = 2200;
+const LONG_DURATION_MS = 6000;
+
+const styles = StyleSheet.create({ container: { paddingBottom: 144, pointerEvents: "box-none" } });
+
+/** Lifts a toast above the tab bar and the add button, which stay tappable through the padding. */
+function ToastContainer({ children }: { children: ReactNode }): ReactNode {
+    return <View style={styles.container}>{children}</View>;
+}
+
+function ToastPresence({ children }: { children: ReactNode }): ReactNode {
+    return children;
+}
+
+const useToastQueue = createToastHook(ToastContainer, ToastPresence);
+
+type ToastActions = {
+    showToast: (props: ToastProps) => void;
+    showErrorToast: (error: DisplayableError) => void;
+    /** Awaits a store mutation, shows its error if it has one, and returns whether it succeeded. */
+    reportFailure: (mutation: Promise<{ error?: DisplayableError }>) => Promise<boolean>;
+};
+
+/** Shows one toast at a time and announces it to the screen reader. An open sheet covers toasts. */
+export function useToast(): ToastActions {
+    const toastQueue = useToastQueue();
+    const getErrorMessage = useErrorMessage();
+
+    function showToast({ message, isError, action }: ToastProps): void {
+        const closingAction = action && {
+            label: action.label,
+            onPress() {
+                toastQueue.closeAll();
+                return action.onPress();
+            },
+        };
+        toastQueue.closeAll();
+        toastQueue.show({
+            duration: isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+            render: () => <Toast message={message} isError={isError} action={closingAction} />,
+        });
+        AccessibilityInfo.announceForAccessibility(message);
+    }
+
+    function showErrorToast(error: DisplayableError): void {
+        showToast({ message: getErrorMessage(error), isError: true });
+    }
+
+    async function reportFailure(mutation: Promise<{ error?: DisplayableError }>): Promise<boolean> {
+        const { error } = await mutation;
+        if (error) {
+            showErrorToast(error);
+        }
+        return !error;
+    }
+
+    return { showToast, showErrorToast, reportFailure };
+}

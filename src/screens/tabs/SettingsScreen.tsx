@@ -1,0 +1,10 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TabScreen } from "@/components/layout/TabScreen";
+
+/** The Settings tab. */
+export function SettingsScreen(): ReactNode {
+    const { t } = useTranslation();
+    return <TabScreen title={t("common.tabs.Settings")}>{null}</TabScreen>;
+}

@@ -1,0 +1,80 @@
+import { Platform, type TextStyle } from "react-native";
+
+const LATIN_SERIF_FAMILIES = {
+    regular: "Newsreader-Regular",
+    medium: "Newsreader-Medium",
+    italic: "Newsreader-Italic",
+};
+
+const CJK_SERIF_FAMILIES = {
+    ja: "NotoSerifJP-Medium",
+    "zh-Hans": "NotoSerifSC-Medium",
+    "zh-Hant": "NotoSerifTC-Medium",
+    ko: "NotoSerifKR-Medium",
+};
+
+export type CjkLanguage = keyof typeof CJK_SERIF_FAMILIES;
+
+type VariantDefinition = {
+    style: TextStyle;
+    serif?: keyof typeof LATIN_SERIF_FAMILIES;
+    cjkStyle?: TextStyle;
+    /** Limit of Dynamic Type scaling, for text that is already large. */
+    maxScale?: number;
+};
+
+const VARIANTS = {
+    screenTitle: {
+        serif: "medium",
+        style: { fontSize: 34, lineHeight: 40 },
+        cjkStyle: { fontSize: 28 },
+        maxScale: 1.4,
+    },
+    pageTitle: { serif: "medium", style: { fontSize: 29, lineHeight: 35 }, cjkStyle: { fontSize: 24 }, maxScale: 1.5 },
+    sheetTitle: { serif: "medium", style: { fontSize: 26, lineHeight: 31 }, cjkStyle: { fontSize: 21 }, maxScale: 1.5 },
+    rowTitle: { serif: "medium", style: { fontSize: 20, lineHeight: 25 }, cjkStyle: { fontSize: 17, lineHeight: 26 } },
+    smallTitle: {
+        serif: "medium",
+        style: { fontSize: 18, lineHeight: 23 },
+        cjkStyle: { fontSize: 16, lineHeight: 24 },
+    },
+    reading: { serif: "regular", style: { fontSize: 18, lineHeight: 27 }, cjkStyle: { fontSize: 16, lineHeight: 28 } },
+    excerpt: { serif: "italic", style: { fontSize: 16, lineHeight: 23 }, cjkStyle: { fontSize: 14, lineHeight: 24 } },
+    body: { style: { fontSize: 16, lineHeight: 22 } },
+    bodyStrong: { style: { fontSize: 16, lineHeight: 22, fontWeight: "600" } },
+    callout: { style: { fontSize: 15, lineHeight: 21 } },
+    calloutStrong: { style: { fontSize: 15, lineHeight: 21, fontWeight: "600" } },
+    metadata: { style: { fontSize: 13, lineHeight: 18 } },
+    metadataStrong: { style: { fontSize: 13, lineHeight: 18, fontWeight: "600" } },
+    sectionLabel: {
+        style: { fontSize: 12, lineHeight: 16, fontWeight: "600", letterSpacing: 0.9, textTransform: "uppercase" },
+    },
+    code: {
+        style: { fontSize: 13, lineHeight: 20, fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
+    },
+} satisfies Record<string, VariantDefinition>;
+
+export type TextVariant = keyof typeof VARIANTS;
+
+/** Returns the font, size and line height of `variant` for Latin text, or for text in `cjkLanguage`. */
+export function getTextStyle(variant: TextVariant, cjkLanguage: CjkLanguage | null): TextStyle {
+    const { style, serif, cjkStyle }: VariantDefinition = VARIANTS[variant];
+    if (!serif) {
+        // The family is explicit because nested text inherits its parent's serif.
+        return { fontFamily: "System", ...style };
+    }
+    return cjkLanguage
+        ? { ...style, ...cjkStyle, fontFamily: CJK_SERIF_FAMILIES[cjkLanguage] }
+        : { ...style, fontFamily: LATIN_SERIF_FAMILIES[serif] };
+}
+
+/** Returns the limit of Dynamic Type scaling for `variant`, or undefined when it scales freely. */
+export function getMaxFontScale(variant: TextVariant): number | undefined {
+    const { maxScale }: VariantDefinition = VARIANTS[variant];
+    return maxScale;
+}
+
+/** Tells whether `languageTag` is set in one of the bundled CJK serifs. */
+export function isCjkLanguage(languageTag: string | null | undefined): languageTag is CjkLanguage {
+    return typeof languageTag === "string" && Object.hasOwn(CJK_SERIF_FAMILIES, languageTag);
+}

@@ -21,3 +21,7 @@ export const articleTagSchema = baseRecordSchema.extend({
 });
 
 export type ArticleTag = z.infer<typeof articleTagSchema>;
+
+export type TagLabel = Pick<Tag, "id" | "name">;
+
+export type TagSummary = TagLabel & { articleCount: number };

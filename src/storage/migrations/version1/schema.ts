@@ -3,6 +3,7 @@ import { CHAT_SCHEMA } from "@/storage/migrations/version1/chatSchema";
 import { CONCEPT_SCHEMA } from "@/storage/migrations/version1/conceptSchema";
 import { JOB_SCHEMA } from "@/storage/migrations/version1/jobSchema";
 import { SEARCH_SCHEMA } from "@/storage/migrations/version1/searchSchema";
+import { SHARE_SCHEMA } from "@/storage/migrations/version1/shareSchema";
 import { SYNC_SCHEMA } from "@/storage/migrations/version1/syncSchema";
 import { TAG_SCHEMA } from "@/storage/migrations/version1/tagSchema";
 
@@ -19,5 +20,6 @@ export const VERSION_1_SCHEMA = [
     CHAT_SCHEMA,
     JOB_SCHEMA,
     SEARCH_SCHEMA,
+    SHARE_SCHEMA,
     SYNC_SCHEMA,
 ].join("\n");

@@ -1,0 +1,18 @@
+import { moveArticleTagRecord } from "@/domain/tags/moveArticleTagRecord";
+import type { ChangeOrigin } from "@/models/record";
+import { listArticleTagRecordsByTag } from "@/storage/articleTags";
+import type { Transaction } from "@/storage/database";
+import { listMergedTagIds } from "@/storage/tags";
+
+/** Moves the articles of every tag that was merged into `targetTagId` to that tag. */
+export async function collectMergedArticleTags(
+    transaction: Transaction,
+    targetTagId: string,
+    origin: ChangeOrigin,
+): Promise<void> {
+    for (const mergedTagId of await listMergedTagIds(transaction, targetTagId)) {
+        for (const articleTag of await listArticleTagRecordsByTag(transaction, mergedTagId)) {
+            await moveArticleTagRecord(transaction, articleTag, { tagId: targetTagId }, origin);
+        }
+    }
+}

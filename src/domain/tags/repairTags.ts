@@ -1,0 +1,42 @@
+import { collectMergedArticleTags } from "@/domain/tags/collectMergedArticleTags";
+import { getCurrentTag } from "@/domain/tags/getCurrentTag";
+import type { Tag } from "@/models/tag";
+import type { Transaction } from "@/storage/database";
+import { findRecordHeader, selectRecords, updateRecord } from "@/storage/records";
+import { indexTagNames, listTagsByCurrentName } from "@/storage/tags";
+
+/**
+ * Makes tags consistent after a pull or a restore. `tagIds` are the written tags and the tags of the written
+ * ArticleTag records. Every device reaches the same result, and a consistent tag's records are not changed.
+ */
+export async function repairTags(transaction: Transaction, tagIds: Iterable<string>): Promise<void> {
+    const tags = await selectRecords(transaction, "tag", "WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id", [
+        JSON.stringify([...tagIds]),
+    ]);
+    for (const tag of tags) {
+        await indexTagNames(transaction, tag);
+    }
+    for (const { id } of tags) {
+        await repairCurrentTag(transaction, await getCurrentTag(transaction, id));
+    }
+}
+
+async function repairCurrentTag(transaction: Transaction, tag: Tag): Promise<void> {
+    if (tag.mergedInto !== null) {
+        const isInCycle = (await findRecordHeader(transaction, "tag", tag.mergedInto)) !== null;
+        if (!isInCycle) {
+            // The merge target has not been pulled yet. Its own repair collects this tag's articles.
+            return;
+        }
+        await updateRecord(transaction, "tag", tag.id, { mergedInto: null }, "system");
+    }
+
+    const [survivor = tag, ...duplicates] = await listTagsByCurrentName(transaction, tag.name);
+    for (const duplicate of duplicates) {
+        await updateRecord(transaction, "tag", duplicate.id, { mergedInto: survivor.id }, "system");
+    }
+    if (!survivor.hidden && duplicates.some((duplicate) => duplicate.hidden)) {
+        await updateRecord(transaction, "tag", survivor.id, { hidden: true }, "system");
+    }
+    await collectMergedArticleTags(transaction, survivor.id, "system");
+}

@@ -1,0 +1,28 @@
+import type { Tag } from "@/models/tag";
+import type { Queryable } from "@/storage/database";
+import { findRecord } from "@/storage/records";
+
+/**
+ * Follows `mergedInto` from `tag` and returns the last tag that exists on this device. Opposite merges on two devices
+ * form a cycle, which resolves to its member with the lowest ID.
+ */
+export async function resolveMergedTag(queryable: Queryable, tag: Tag): Promise<Tag> {
+    const visitedTags: Tag[] = [];
+    let currentTag = tag;
+    while (currentTag.mergedInto !== null) {
+        const targetId = currentTag.mergedInto;
+        visitedTags.push(currentTag);
+        const cycleStartIndex = visitedTags.findIndex((visitedTag) => visitedTag.id === targetId);
+        if (cycleStartIndex !== -1) {
+            return visitedTags
+                .slice(cycleStartIndex)
+                .reduce((lowest, member) => (member.id < lowest.id ? member : lowest));
+        }
+        const targetTag = await findRecord(queryable, "tag", targetId);
+        if (!targetTag) {
+            break;
+        }
+        currentTag = targetTag;
+    }
+    return currentTag;
+}

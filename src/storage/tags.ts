@@ -1,0 +1,86 @@
+import type { Tag, TagSummary } from "@/models/tag";
+import type { Queryable, Transaction } from "@/storage/database";
+import { selectRecords } from "@/storage/records";
+import { foldCase } from "@/utils/text/foldCase";
+
+// A tag without articles keeps its record, because another device may be attaching it, but it is never listed.
+const IS_LISTED = "mergedInto IS NULL AND hidden = 0 AND articleCount > 0";
+
+/** Returns the visible tags whose name contains `query`, most used first. */
+export function searchTags(queryable: Queryable, query: string, limit: number): Promise<TagSummary[]> {
+    return queryable.selectRows(
+        `SELECT id, name, articleCount FROM tags WHERE ${IS_LISTED} AND instr(nameKey, ?) > 0
+         ORDER BY articleCount DESC, nameKey LIMIT ?`,
+        [foldCase(query), limit],
+    );
+}
+
+/** Returns the visible tags, most used first. */
+export function listMostUsedTags(queryable: Queryable, limit: number): Promise<TagSummary[]> {
+    return searchTags(queryable, "", limit);
+}
+
+/** Counts the visible tags. */
+export async function countTags(queryable: Queryable): Promise<number> {
+    const row = await queryable.selectFirstRow<{ tagCount: number }>(
+        `SELECT COUNT(*) AS tagCount FROM tags WHERE ${IS_LISTED}`,
+    );
+    return row?.tagCount ?? 0;
+}
+
+/** Returns the tag with `tagId`, or null when it is hidden, merged or without articles. */
+export function findVisibleTag(queryable: Queryable, tagId: string): Promise<TagSummary | null> {
+    return queryable.selectFirstRow(`SELECT id, name, articleCount FROM tags WHERE id = ? AND ${IS_LISTED}`, [tagId]);
+}
+
+/** Returns the hidden tags in alphabetical order. */
+export function listHiddenTags(queryable: Queryable): Promise<TagSummary[]> {
+    return queryable.selectRows(
+        "SELECT id, name, articleCount FROM tags WHERE mergedInto IS NULL AND hidden = 1 ORDER BY nameKey",
+    );
+}
+
+/** Returns the unmerged tags that are named `name`, by ID. There are several only between a pull and its repair. */
+export function listTagsByCurrentName(queryable: Queryable, name: string): Promise<Tag[]> {
+    return selectRecords(queryable, "tag", "WHERE nameKey = ? AND mergedInto IS NULL ORDER BY id", [foldCase(name)]);
+}
+
+/** Returns the tag that most recently gave up `name` in a rename or a merge, or null when none did. */
+export async function findTagByFormerName(queryable: Queryable, name: string): Promise<Tag | null> {
+    const nameKey = foldCase(name);
+    const [tag] = await selectRecords(
+        queryable,
+        "tag",
+        `WHERE id IN (
+             SELECT id FROM tags WHERE nameKey = ? AND mergedInto IS NOT NULL
+             UNION SELECT tagId FROM tagFormerNames WHERE nameKey = ?
+         ) ORDER BY updatedAt DESC, id LIMIT 1`,
+        [nameKey, nameKey],
+    );
+    return tag ?? null;
+}
+
+/** Returns the IDs of the tags that were merged into `tagId`, directly or through other tags. */
+export async function listMergedTagIds(queryable: Queryable, tagId: string): Promise<string[]> {
+    const rows = await queryable.selectRows<{ id: string }>(
+        `WITH RECURSIVE mergedTags (id) AS (
+             SELECT id FROM tags WHERE mergedInto = ?
+             UNION SELECT tags.id FROM tags JOIN mergedTags ON tags.mergedInto = mergedTags.id
+         ) SELECT id FROM mergedTags ORDER BY id`,
+        [tagId],
+    );
+    return rows.map((row) => row.id);
+}
+
+/** Rebuilds the device-local keys by which `tag` is found. Call it after every write of its names. */
+export async function indexTagNames(
+    transaction: Transaction,
+    tag: Pick<Tag, "id" | "name" | "formerNames">,
+): Promise<void> {
+    await transaction.runStatement("UPDATE tags SET nameKey = ? WHERE id = ?", [foldCase(tag.name), tag.id]);
+    await transaction.runStatement("DELETE FROM tagFormerNames WHERE tagId = ?", [tag.id]);
+    await transaction.runStatement(
+        "INSERT INTO tagFormerNames (tagId, nameKey) SELECT DISTINCT ?, value FROM json_each(?)",
+        [tag.id, JSON.stringify(tag.formerNames.map(foldCase))],
+    );
+}

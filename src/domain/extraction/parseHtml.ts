@@ -1,0 +1,75 @@
+import { Parser } from "htmlparser2";
+import { parseHTML } from "linkedom";
+
+import { ProcessingError } from "@/models/errors";
+import { LIMITS } from "@/models/limits";
+
+type Attributes = Record<string, string>;
+
+const EMPTY_PAGE = "<!doctype html><html><head></head><body></body></html>";
+
+/** Elements that are left out together with their content. */
+const SKIPPED_TAGS = new Set(
+    `script style link template nav svg canvas iframe object video audio map select textarea button datalist rt rp
+    annotation annotation-xml source noscript`.split(/\s+/),
+);
+/** Elements whose content is added to their parent. A page can omit, repeat or misplace the first three. */
+const UNWRAPPED_TAGS = new Set(["html", "head", "body", "font", "picture", "wbr"]);
+const METADATA_TAGS = new Set(["title", "meta"]);
+const RETAINED_ATTRIBUTES =
+    `class id href role rel itemprop hidden style aria-hidden aria-modal type name property content start colspan
+    rowspan summary`.split(/\s+/);
+
+/**
+ * Builds a document that has only the elements and attributes that extraction reads.
+ * Throws `ProcessingError` at the first element above the element limit or the nesting limit.
+ */
+export function parseHtml(html: string): Document {
+    const page = parseHTML(EMPTY_PAGE).document;
+    // The node that receives the content of each open element, or null when that content is skipped.
+    const containers: (Element | null)[] = [page.body];
+    let elementCount = 0;
+
+    function openElement(tagName: string, attributes: Attributes): Element | null {
+        const parent = containers.at(-1);
+        if (!parent || SKIPPED_TAGS.has(tagName)) {
+            return null;
+        }
+        if (UNWRAPPED_TAGS.has(tagName)) {
+            return parent;
+        }
+        const element = createElement(page, tagName, attributes);
+        return (METADATA_TAGS.has(tagName) ? page.head : parent).appendChild(element);
+    }
+
+    new Parser({
+        onopentag(tagName, attributes) {
+            elementCount += 1;
+            checkLimits(elementCount, containers.length);
+            containers.push(openElement(tagName, attributes));
+        },
+        ontext: (text) => containers.at(-1)?.appendChild(page.createTextNode(text)),
+        onclosetag: () => containers.pop(),
+    }).end(html);
+    return page;
+}
+
+function createElement(page: Document, tagName: string, attributes: Attributes): Element {
+    const element = page.createElement(tagName);
+    for (const name of RETAINED_ATTRIBUTES) {
+        const value = attributes[name];
+        if (value !== undefined) {
+            element.setAttribute(name, value);
+        }
+    }
+    return element;
+}
+
+function checkLimits(elementCount: number, depth: number): void {
+    if (elementCount > LIMITS.pageElements) {
+        throw new ProcessingError("pageTooLarge", `html has more than ${LIMITS.pageElements} elements`);
+    }
+    if (depth > LIMITS.pageNestingDepth) {
+        throw new ProcessingError("pageTooLarge", `html is nested deeper than ${LIMITS.pageNestingDepth} elements`);
+    }
+}

@@ -1,0 +1,12 @@
+const WEB_SCHEME = /^https?:\/\//i;
+const BARE_HOST = /^[\p{L}\p{N}][\p{L}\p{N}.-]{0,252}\.\p{L}{2,63}(?::\d+)?(?:[/?#]|$)/u;
+
+/** Returns `input` as an absolute HTTP(S) URL, or null when it is anything else. A bare host gets "https://". */
+export function parseWebUrl(input: string): string | null {
+    const text = input.trim();
+    const candidate = BARE_HOST.test(text) ? `https://${text}` : text;
+    if (!WEB_SCHEME.test(candidate) || /\s/.test(candidate)) {
+        return null;
+    }
+    return URL.canParse(candidate) ? new URL(candidate).href : null;
+}

@@ -15,6 +15,14 @@ export const baseRecordSchema = z.object({
 
 export type BaseRecord = z.infer<typeof baseRecordSchema>;
 
+export const tombstoneSchema = baseRecordSchema.extend({
+    /** The record that replaced a deleted duplicate. It receives what other devices add to the duplicate. */
+    mergedInto: recordIdSchema.nullable(),
+});
+
+/** What remains of a deleted record. */
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
 /** "user" for a change that the user asked for, "system" for a change made by background processing. */
 export type ChangeOrigin = "user" | "system";
 

@@ -5,16 +5,16 @@ import { chatMessageSchema, chatThreadSchema } from "@/models/chat";
 import { conceptLinkSchema, conceptSchema, conceptSourceSchema } from "@/models/concept";
 import { articleTagSchema, tagSchema } from "@/models/tag";
 
-/** The schema of every record type that is synced and backed up, parents before children. */
+/** The schema of every record type that is synced and backed up. `TRANSFER_ORDER` depends on the order of the keys. */
 export const RECORD_SCHEMAS = {
     article: articleSchema,
-    concept: conceptSchema,
-    tag: tagSchema,
-    chatThread: chatThreadSchema,
     correction: correctionSchema,
-    conceptSource: conceptSourceSchema,
-    conceptLink: conceptLinkSchema,
+    tag: tagSchema,
     articleTag: articleTagSchema,
+    conceptSource: conceptSourceSchema,
+    concept: conceptSchema,
+    conceptLink: conceptLinkSchema,
+    chatThread: chatThreadSchema,
     chatMessage: chatMessageSchema,
 };
 

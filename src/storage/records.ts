@@ -2,20 +2,26 @@ import type { BaseRecord, ChangeOrigin } from "@/models/record";
 import type { EntityChange, RecordByType, RecordType } from "@/models/recordTypes";
 import type { SqlValue } from "@/models/sqliteDriver";
 import type { Queryable, Transaction } from "@/storage/database";
-import { addOutboxEntry } from "@/storage/outbox";
+import { addOutboxEntries } from "@/storage/outbox";
 import { decodeRecordRow, encodeFieldValue, getFieldNames, getTableName, type SqlRow } from "@/storage/recordRows";
-import { removeTombstone, saveTombstone } from "@/storage/tombstones";
+import { removeTombstones, saveTombstones } from "@/storage/tombstones";
 
 // Every local change to a synced record goes through insertRecord, updateRecord or deleteRecord. They stamp the
 // record, write its outbox entry and report the change in the caller's transaction.
 
 type Timestamps = Pick<BaseRecord, "updatedAt" | "userUpdatedAt">;
 
-export type NewRecord<Type extends RecordType> = Omit<RecordByType[Type], keyof Timestamps> & { id: string };
+type ContentTimestamps = { contentUpdatedAt?: number; contentUserUpdatedAt?: number };
 
-export type RecordChanges<Type extends RecordType> = Partial<Omit<RecordByType[Type], keyof BaseRecord>>;
+type TimestampField = keyof Timestamps | keyof ContentTimestamps;
+
+export type NewRecord<Type extends RecordType> = Omit<RecordByType[Type], TimestampField> & { id: string };
+
+export type RecordChanges<Type extends RecordType> = Partial<Omit<RecordByType[Type], TimestampField | "id">>;
 
 const PARENT_ID_FIELDS = ["articleId", "conceptId", "tagId", "threadId", "fromId", "toId"];
+
+const ARTICLE_TITLE_FIELDS = ["title", "originalTitle", "titleOrigin"];
 
 /** Returns the records selected by `clauses`, the SQL that follows "FROM table". */
 export async function selectRecords<Type extends RecordType>(
@@ -46,8 +52,8 @@ export async function insertRecord<Type extends RecordType>(
     fields: NewRecord<Type>,
     origin: ChangeOrigin,
 ): Promise<RecordByType[Type]> {
-    const tombstone = await removeTombstone(transaction, type, fields.id);
-    const record: Record<string, unknown> = { ...fields, ...getNextTimestamps(transaction, tombstone, origin) };
+    const [tombstone = null] = await removeTombstones(transaction, type, [fields.id]);
+    const record = stampFields(type, fields, getNextTimestamps(transaction, tombstone, origin));
     const fieldNames = getFieldNames(type);
     await transaction.runStatement(
         `INSERT INTO ${getTableName(type)} (${fieldNames.join(", ")}) VALUES (${fieldNames.map(() => "?").join(", ")})`,
@@ -69,9 +75,8 @@ export async function updateRecord<Type extends RecordType>(
     if (!header) {
         throw new Error(`Cannot update ${type} "${id}": the record does not exist`);
     }
-    const assignments = Object.entries({ ...changes, ...getNextTimestamps(transaction, header, origin) }).filter(
-        ([, value]) => value !== undefined,
-    );
+    const stampedChanges = stampFields(type, changes, getNextTimestamps(transaction, header, origin));
+    const assignments = Object.entries(stampedChanges).filter(([, value]) => value !== undefined);
     await transaction.runStatement(
         `UPDATE ${getTableName(type)} SET ${assignments.map(([fieldName]) => `${fieldName} = ?`).join(", ")} WHERE id = ?`,
         [...assignments.map(([, value]) => encodeFieldValue(value)), id],
@@ -91,7 +96,9 @@ export async function deleteRecord(
         return;
     }
     await transaction.runStatement(`DELETE FROM ${getTableName(type)} WHERE id = ?`, [id]);
-    await saveTombstone(transaction, type, { id, ...getNextTimestamps(transaction, header, origin) });
+    await saveTombstones(transaction, type, [
+        { id, mergedInto: null, ...getNextTimestamps(transaction, header, origin) },
+    ]);
     await publishChange(transaction, { type, id, operation: "delete", parentIds: getParentIds(header) });
 }
 
@@ -111,12 +118,38 @@ export function findRecordHeader(
     return queryable.selectFirstRow(`SELECT ${columnNames.join(", ")} FROM ${getTableName(type)} WHERE id = ?`, [id]);
 }
 
-function getNextTimestamps(transaction: Transaction, previous: Timestamps | null, origin: ChangeOrigin): Timestamps {
+/** Returns timestamps that are later than `previous`, even when the clock is behind. */
+export function getNextTimestamps(
+    transaction: Transaction,
+    previous: Timestamps | null,
+    origin: ChangeOrigin,
+): Timestamps {
     const updatedAt = Math.max(transaction.timestamp, (previous?.updatedAt ?? 0) + 1);
     return { updatedAt, userUpdatedAt: origin === "user" ? updatedAt : (previous?.userUpdatedAt ?? 0) };
 }
 
+function stampFields(type: RecordType, fields: object, timestamps: Timestamps): Record<string, unknown> {
+    return {
+        ...fields,
+        ...timestamps,
+        ...(getFieldNames(type).includes("contentUpdatedAt") && getContentTimestamps(fields, timestamps)),
+    };
+}
+
+// Sync merges an article's title and its other fields separately, so a rename leaves these timestamps unchanged.
+function getContentTimestamps(fields: object, { updatedAt, userUpdatedAt }: Timestamps): ContentTimestamps {
+    if (Object.keys(fields).every((fieldName) => ARTICLE_TITLE_FIELDS.includes(fieldName))) {
+        return {};
+    }
+    const isInsertion = "id" in fields;
+    const isTextReplacedByUser = "originalText" in fields && userUpdatedAt === updatedAt;
+    return {
+        contentUpdatedAt: updatedAt,
+        contentUserUpdatedAt: isInsertion || isTextReplacedByUser ? userUpdatedAt : undefined,
+    };
+}
+
 async function publishChange(transaction: Transaction, change: EntityChange & { type: RecordType }): Promise<void> {
-    await addOutboxEntry(transaction, change.type, change.id);
+    await addOutboxEntries(transaction, { type: change.type, deleted: change.operation === "delete" }, [change.id]);
     transaction.reportChange(change);
 }

@@ -1,0 +1,117 @@
+import type { Tombstone } from "@/models/record";
+import type { RecordType } from "@/models/recordTypes";
+import type { LiveVersion, RecordVersion } from "@/models/recordVersion";
+import type { Queryable, Transaction } from "@/storage/database";
+import { encodeFieldValue, getFieldNames, getTableName } from "@/storage/recordRows";
+import { selectRecords } from "@/storage/records";
+import { listTombstones, removeTombstones, saveTombstones } from "@/storage/tombstones";
+
+// Sync and backup read and write whole versions in batches. Unlike records.ts, these functions stamp nothing, write
+// no outbox entry and report no change.
+
+/** The most records that are read, merged or pushed at once. */
+export const BATCH_RECORD_LIMIT = 200;
+
+/** A batch ends with the record that takes its text above this size. */
+export const BATCH_BYTE_LIMIT = 1_500_000;
+
+const ID_IN_LIST = "id IN (SELECT value FROM json_each(?))";
+
+/** Returns the record or the tombstone of each of `ids` that has one. */
+export async function findVersions(
+    queryable: Queryable,
+    type: RecordType,
+    ids: string[],
+): Promise<Map<string, RecordVersion>> {
+    const records = await selectRecords(queryable, type, `WHERE ${ID_IN_LIST}`, [JSON.stringify(ids)]);
+    const tombstones = records.length < ids.length ? await listTombstones(queryable, type, ids) : [];
+    const versions: RecordVersion[] = [
+        ...records.map((record) => ({ type, deleted: false, record }) as LiveVersion),
+        ...tombstones.map((record) => ({ type, deleted: true as const, record })),
+    ];
+    return new Map(versions.map((version) => [version.record.id, version]));
+}
+
+/** Stores `versions`, which are all of `type` and have distinct IDs. Device-local columns keep their values. */
+export async function saveVersions(
+    transaction: Transaction,
+    type: RecordType,
+    versions: RecordVersion[],
+): Promise<void> {
+    const records = versions.flatMap((version) => (version.deleted ? [] : [version.record]));
+    const tombstones = versions.flatMap((version) => (version.deleted ? [version.record] : []));
+    if (records.length > 0) {
+        await upsertRecords(transaction, type, records);
+    }
+    if (tombstones.length > 0) {
+        await replaceWithTombstones(transaction, type, tombstones);
+    }
+}
+
+/** Returns the number of live records of `type`. */
+export async function countRecords(queryable: Queryable, type: RecordType): Promise<number> {
+    const sql = `SELECT COUNT(*) AS recordCount FROM ${getTableName(type)}`;
+    return (await queryable.selectFirstRow<{ recordCount: number }>(sql))?.recordCount ?? 0;
+}
+
+/** Returns the batch of live records that follows `previousId` in ID order, or an empty array after the last one. */
+export async function listRecordBatch(
+    queryable: Queryable,
+    type: RecordType,
+    previousId: string,
+): Promise<LiveVersion["record"][]> {
+    const clauses = "WHERE id > ? ORDER BY id LIMIT ?";
+    const rows = await queryable.selectRows<{ id: string }>(`SELECT id FROM ${getTableName(type)} ${clauses}`, [
+        previousId,
+        BATCH_RECORD_LIMIT,
+    ]);
+    const batchLength = await getBatchLength(
+        queryable,
+        rows.map((row) => row.id),
+    );
+    return selectRecords(queryable, type, clauses, [previousId, batchLength]);
+}
+
+/** Returns how many of the leading `recordIds` make a batch within `BATCH_BYTE_LIMIT`, without reading their text. */
+export async function getBatchLength(queryable: Queryable, recordIds: string[]): Promise<number> {
+    const rows = await queryable.selectRows<{ byteCount: number }>(
+        `SELECT SUM(ifnull(octet_length(originalText), 0) + ifnull(octet_length(translatedText), 0))
+                OVER (ORDER BY key) AS byteCount
+         FROM json_each(?) LEFT JOIN articles ON articles.id = value ORDER BY key`,
+        [JSON.stringify(recordIds)],
+    );
+    const lastIndex = rows.findIndex((row) => row.byteCount > BATCH_BYTE_LIMIT);
+    return lastIndex === -1 ? rows.length : lastIndex + 1;
+}
+
+async function upsertRecords(
+    transaction: Transaction,
+    type: RecordType,
+    records: (Record<string, unknown> & { id: string })[],
+): Promise<void> {
+    const fieldNames = getFieldNames(type);
+    const rowPlaceholders = `(${fieldNames.map(() => "?").join(", ")})`;
+    const assignments = fieldNames.filter((name) => name !== "id").map((name) => `${name} = excluded.${name}`);
+    await removeTombstones(
+        transaction,
+        type,
+        records.map((record) => record.id),
+    );
+    await transaction.runStatement(
+        `INSERT INTO ${getTableName(type)} (${fieldNames.join(", ")})
+         VALUES ${records.map(() => rowPlaceholders).join(", ")}
+         ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}`,
+        records.flatMap((record) => fieldNames.map((fieldName) => encodeFieldValue(record[fieldName]))),
+    );
+}
+
+async function replaceWithTombstones(
+    transaction: Transaction,
+    type: RecordType,
+    tombstones: Tombstone[],
+): Promise<void> {
+    await transaction.runStatement(`DELETE FROM ${getTableName(type)} WHERE ${ID_IN_LIST}`, [
+        JSON.stringify(tombstones.map((tombstone) => tombstone.id)),
+    ]);
+    await saveTombstones(transaction, type, tombstones);
+}

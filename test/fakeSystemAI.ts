@@ -23,7 +23,7 @@ export type FakeSystemAI = SystemAI & {
 };
 
 /** These tasks use system frameworks that work without the language model. */
-const TASKS_WITHOUT_MODEL = ["detectLanguage", "isTranslationInstalled", "recognizeText", "transcribeAudio"];
+const TASKS_WITHOUT_MODEL = ["detectLanguage", "getTranslationStatus", "recognizeText", "transcribeAudio"];
 
 const LANGUAGE_PATTERNS: [string, RegExp][] = [
     ["ja", /[\u3040-\u30FF]/],
@@ -70,7 +70,7 @@ function createCannedTasks({ conceptTitles = [], tagNames = [], translations = {
             languageTag: LANGUAGE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? "en",
             confidence: 1,
         }),
-        isTranslationInstalled: async () => true,
+        getTranslationStatus: async () => "installed",
         translateText: async ({ texts, targetLang }) =>
             texts.map((text) => translations[text] ?? `[${targetLang}] ${text}`),
         summarizeText: async ({ text, outputLang, minPointCount, needsTitle }) => ({

@@ -12,6 +12,9 @@ export type AIAvailability = (typeof AI_AVAILABILITIES)[number];
 
 export type DetectedLanguage = { languageTag: string; confidence: number };
 
+/** The state of the system's translation models for a language pair. Without them, the language model translates. */
+export type TranslationStatus = "installed" | "downloadable" | "unsupported";
+
 export type TranslationRequest = {
     /** Units that are translated independently, such as blocks without their Markdown prefix. */
     texts: string[];
@@ -78,8 +81,7 @@ export type AnswerSegment = { text: string; general: boolean; excerptIndexes: nu
 export interface SystemAI {
     getAvailability(): Promise<AIAvailability>;
     detectLanguage(text: string): Promise<DetectedLanguage | null>;
-    /** True when the system's translation models for the pair are installed. Translation is slower without them. */
-    isTranslationInstalled(sourceLang: string, targetLang: Language): Promise<boolean>;
+    getTranslationStatus(sourceLang: string, targetLang: Language): Promise<TranslationStatus>;
     /** Returns one translation for each element of `request.texts`. */
     translateText(request: TranslationRequest, signal: AbortSignal): Promise<string[]>;
     summarizeText(request: SummaryRequest, signal: AbortSignal): Promise<SummaryResult>;

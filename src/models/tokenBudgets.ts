@@ -12,10 +12,10 @@ type TokenBudget = {
 
 /** The rest of the context is reserved for each task's instructions and schema. */
 export const TOKEN_BUDGETS = {
-    translateText: { inputTokenLimit: 1500, outputTokenLimit: 2000 },
-    summarizeText: { inputTokenLimit: 2900, outputTokenLimit: 700 },
+    translateText: { inputTokenLimit: 1500, outputTokenLimit: 2100 },
+    summarizeText: { inputTokenLimit: 3100, outputTokenLimit: 600 },
     suggestTags: { inputTokenLimit: 2900, outputTokenLimit: 100 },
-    extractConcepts: { inputTokenLimit: 2900, outputTokenLimit: 500 },
+    extractConcepts: { inputTokenLimit: 2950, outputTokenLimit: 500 },
     summarizeConcept: { inputTokenLimit: 2700, outputTokenLimit: 800 },
     answerQuestion: { inputTokenLimit: 2800, outputTokenLimit: 700 },
 } as const satisfies Record<string, TokenBudget>;

@@ -1,0 +1,61 @@
+import { ModelError, type ModelErrorCode } from "@/models/errors";
+import type { ObservableValue } from "@/utils/async/createObservableValue";
+import type { NativeErrorCode, SystemAIModule } from "@modules/system-ai/systemAIModule.types";
+
+export type AdapterContext = { nativeModule: SystemAIModule; isForeground: ObservableValue<boolean> };
+
+type CallOptions = {
+    signal?: AbortSignal;
+    /** The language that a "languageUnsupported" error names. */
+    languageTag?: string;
+};
+
+const MODEL_ERROR_CODES: Partial<Record<string, ModelErrorCode>> = {
+    contextSizeExceeded: "contextExceeded",
+    guardrailViolation: "refused",
+    refusal: "refused",
+    rateLimited: "deferred",
+    concurrentRequests: "deferred",
+    assetsUnavailable: "unavailable",
+    systemUnsupported: "unavailable",
+    unsupportedLanguageOrLocale: "languageUnsupported",
+    decodingFailure: "invalidOutput",
+    cancelled: "aborted",
+    fileUnreadable: "unexpected",
+    unexpected: "unexpected",
+} satisfies Record<NativeErrorCode, ModelErrorCode>;
+
+let lastRequestId = 0;
+
+/** Runs one native request, cancels it when `signal` aborts, and converts its failure to a `ModelError`. */
+export async function callNativeModule<Result>(
+    nativeModule: SystemAIModule,
+    sendRequest: (requestId: number) => Promise<Result>,
+    { signal, languageTag }: CallOptions = {},
+): Promise<Result> {
+    if (signal?.aborted) {
+        throw new ModelError("aborted", "signal was aborted before the native request");
+    }
+    const requestId = ++lastRequestId;
+
+    function cancelRequest(): void {
+        nativeModule.cancelRequest(requestId).catch(console.error);
+    }
+
+    signal?.addEventListener("abort", cancelRequest);
+    try {
+        return await sendRequest(requestId);
+    } catch (cause) {
+        const nativeCode = signal?.aborted ? "cancelled" : getNativeErrorCode(cause);
+        throw new ModelError(MODEL_ERROR_CODES[nativeCode] ?? "unexpected", `Native request failed: ${nativeCode}`, {
+            details: languageTag ? { languageTag } : {},
+            cause,
+        });
+    } finally {
+        signal?.removeEventListener("abort", cancelRequest);
+    }
+}
+
+function getNativeErrorCode(error: unknown): string {
+    return typeof error === "object" && error !== null && "code" in error ? String(error.code) : "unexpected";
+}

@@ -1,0 +1,31 @@
+import { z } from "zod";
+
+import type { TagRequest } from "@/models/systemAI";
+import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
+import { MODEL_LANGUAGES } from "@/services/systemAI/modelLanguages";
+import { createTextListSchema, type ModelTask } from "@/services/systemAI/modelTask";
+import { formatListSection, formatSection } from "@/services/systemAI/promptSections";
+import { excludeQuotedNames } from "@/services/systemAI/tasks/excludeQuotedNames";
+
+const MAX_TAG_COUNT = 5;
+
+/** Asks for the topic tags of an article. */
+export function createTagTask(request: TagRequest): ModelTask<string[]> {
+    return {
+        name: "Tags",
+        instructions: [
+            "Tag the article with the 2 or 3 broad topics that it is mainly about. A tag is one or two words.",
+            `Reuse a tag from <existing> only if it fits and is in ${MODEL_LANGUAGES[request.outputLang].name}.`,
+        ],
+        promptSections: [
+            formatListSection("existing", request.existingTagNames),
+            formatSection("title", request.title),
+            formatListSection("points", request.points),
+            formatListSection("corrections", request.corrections),
+        ],
+        outputSchema: z.object({ tags: createTextListSchema(1, MAX_TAG_COUNT) }).transform((output) => output.tags),
+        outputTokenLimit: TOKEN_BUDGETS.suggestTags.outputTokenLimit,
+        outputLang: request.outputLang,
+        selectGeneratedText: (tags) => ({ names: excludeQuotedNames(tags, [request.title, ...request.points]) }),
+    };
+}

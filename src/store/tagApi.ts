@@ -43,8 +43,8 @@ export const tagApi = baseApi.injectEndpoints({
         attachTag: build.mutation<void, { articleId: string; name: string }>({
             queryFn: createQueryFn(({ database }, { articleId, name }) => attachTag(database, articleId, name)),
         }),
-        detachTag: build.mutation<void, { articleId: string; tagId: string }>({
-            queryFn: createQueryFn(({ database }, { articleId, tagId }) => detachTag(database, articleId, tagId)),
+        detachTag: build.mutation<void, { articleId: string; name: string }>({
+            queryFn: createQueryFn(({ database }, { articleId, name }) => detachTag(database, articleId, name)),
         }),
         renameTag: build.mutation<RenameTagResult, { tagId: string; name: string }>({
             queryFn: createQueryFn(({ database }, { tagId, name }) => renameTag(database, tagId, name)),

@@ -10,7 +10,7 @@ export async function addTagsByName(transaction: Transaction, articleId: string,
     const tags: Tag[] = [];
     for (const name of filterValidTagNames(names)) {
         const [existingTag] = await listTagsByCurrentName(transaction, name);
-        const tag = existingTag ?? (await insertTag(transaction, name, "user"));
+        const tag = existingTag ?? (await insertTag(transaction, name));
         await saveArticleTag(transaction, { articleId, tagId: tag.id, auto: false, removed: false }, "user");
         tags.push(tag);
     }

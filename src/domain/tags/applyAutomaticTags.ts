@@ -38,5 +38,5 @@ export async function applyAutomaticTags(transaction: Transaction, articleId: st
 async function resolveProposedName(transaction: Transaction, name: string): Promise<Tag> {
     const [currentTag] = await listTagsByCurrentName(transaction, name);
     const tag = currentTag ?? (await findTagByFormerName(transaction, name));
-    return tag ? resolveMergedTag(transaction, tag) : insertTag(transaction, name, "system");
+    return tag ? resolveMergedTag(transaction, tag) : insertTag(transaction, name);
 }

@@ -1,13 +1,12 @@
-import type { ChangeOrigin } from "@/models/record";
 import type { Tag } from "@/models/tag";
 import type { Transaction } from "@/storage/database";
 import { insertRecord } from "@/storage/records";
 import { indexTagNames } from "@/storage/tags";
 
 /** Inserts a visible tag. `name` must be valid, and no unmerged tag may have it. */
-export async function insertTag(transaction: Transaction, name: string, origin: ChangeOrigin): Promise<Tag> {
+export async function insertTag(transaction: Transaction, name: string): Promise<Tag> {
     const fields = { id: transaction.createId(), name, formerNames: [], hidden: false, mergedInto: null };
-    const tag = await insertRecord(transaction, "tag", fields, origin);
+    const tag = await insertRecord(transaction, "tag", fields, "system");
     await indexTagNames(transaction, tag);
     return tag;
 }

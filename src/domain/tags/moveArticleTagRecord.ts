@@ -1,28 +1,34 @@
-import { saveArticleTag } from "@/domain/tags/saveArticleTag";
 import { getJoinRecordId, type ChangeOrigin } from "@/models/record";
 import type { ArticleTag } from "@/models/tag";
 import type { Transaction } from "@/storage/database";
-import { deleteRecord, findRecord } from "@/storage/records";
+import { deleteRecord, findRecord, insertRecord, updateRecord } from "@/storage/records";
 
 /** Moves `source` to another article or another tag, and combines it with the record that is already there. */
 export async function moveArticleTagRecord(
     transaction: Transaction,
     source: ArticleTag,
     destination: { articleId: string } | { tagId: string },
-    origin: ChangeOrigin,
+    mergeOrigin: ChangeOrigin,
 ): Promise<void> {
-    const moved = { ...source, ...destination };
-    const existing = await findRecord(transaction, "articleTag", getJoinRecordId(moved.articleId, moved.tagId));
-    if (!existing || hasPrecedence(source, existing, origin)) {
-        await saveArticleTag(transaction, moved, origin);
+    const { articleId, tagId } = { ...source, ...destination };
+    const id = getJoinRecordId(articleId, tagId);
+    const existing = await findRecord(transaction, "articleTag", id);
+    const { auto, removed } = !existing || hasPrecedence(source, existing, mergeOrigin) ? source : existing;
+    // The user's decision keeps its rank in a sync conflict, whatever caused the move.
+    const origin = auto && !removed ? "system" : "user";
+    if (existing) {
+        // An unchanged record is stamped too. Otherwise, opposite merges on two devices would delete both records.
+        await updateRecord(transaction, "articleTag", id, { auto, removed }, origin);
+    } else {
+        await insertRecord(transaction, "articleTag", { id, articleId, tagId, auto, removed }, origin);
     }
-    await deleteRecord(transaction, "articleTag", source.id, origin);
+    await deleteRecord(transaction, "articleTag", source.id, "system");
 }
 
-function hasPrecedence(source: ArticleTag, existing: ArticleTag, origin: ChangeOrigin): boolean {
+function hasPrecedence(source: ArticleTag, existing: ArticleTag, mergeOrigin: ChangeOrigin): boolean {
     if (source.removed) {
         return false;
     }
     // An automatic tag overrides a removal only in a merge that the user asked for.
-    return !source.auto || (existing.removed && origin === "user");
+    return !source.auto || (existing.removed && mergeOrigin === "user");
 }

@@ -1,15 +1,10 @@
-import type { ChangeOrigin } from "@/models/record";
 import { listArticleTagRecordsByArticle } from "@/storage/articleTags";
 import type { Transaction } from "@/storage/database";
 import { deleteRecord } from "@/storage/records";
 
 /** Deletes every ArticleTag record of an article that is being deleted. */
-export async function removeArticleTags(
-    transaction: Transaction,
-    articleId: string,
-    origin: ChangeOrigin = "system",
-): Promise<void> {
+export async function removeArticleTags(transaction: Transaction, articleId: string): Promise<void> {
     for (const { id } of await listArticleTagRecordsByArticle(transaction, articleId)) {
-        await deleteRecord(transaction, "articleTag", id, origin);
+        await deleteRecord(transaction, "articleTag", id, "system");
     }
 }

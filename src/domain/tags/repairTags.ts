@@ -1,5 +1,6 @@
 import { collectMergedArticleTags } from "@/domain/tags/collectMergedArticleTags";
 import { getCurrentTag } from "@/domain/tags/getCurrentTag";
+import { selectSurvivingTag } from "@/domain/tags/selectSurvivingTag";
 import type { Tag } from "@/models/tag";
 import type { Transaction } from "@/storage/database";
 import { findRecordHeader, selectRecords, updateRecord } from "@/storage/records";
@@ -31,7 +32,9 @@ async function repairCurrentTag(transaction: Transaction, tag: Tag): Promise<voi
         await updateRecord(transaction, "tag", tag.id, { mergedInto: null }, "system");
     }
 
-    const [survivor = tag, ...duplicates] = await listTagsByCurrentName(transaction, tag.name);
+    const sameNameTags = await listTagsByCurrentName(transaction, tag.name);
+    const survivor = sameNameTags.reduce(selectSurvivingTag, tag);
+    const duplicates = sameNameTags.filter(({ id }) => id !== survivor.id);
     for (const duplicate of duplicates) {
         await updateRecord(transaction, "tag", duplicate.id, { mergedInto: survivor.id }, "system");
     }

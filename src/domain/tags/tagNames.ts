@@ -1,13 +1,13 @@
 import { normalizeText, validateText } from "@/domain/validateText";
 import { LIMITS } from "@/models/limits";
 import { countCodePoints } from "@/utils/text/codePoints";
+import { collapseWhitespace } from "@/utils/text/collapseWhitespace";
 
 const LEADING_NUMBER_SIGNS = /^[#＃\s]+/;
-const WHITE_SPACE = /\s+/g;
 
 /** Removes a hashtag's number sign and collapses white space. */
 export function normalizeTagName(input: string): string {
-    return normalizeText(input).replace(LEADING_NUMBER_SIGNS, "").replace(WHITE_SPACE, " ");
+    return collapseWhitespace(normalizeText(input)).replace(LEADING_NUMBER_SIGNS, "");
 }
 
 /** Returns a typed name in normalized form. Throws `InputError` when it is empty or too long. */

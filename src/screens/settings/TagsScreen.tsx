@@ -1,8 +1,15 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import { StackScreen } from "@/components/layout/StackScreen";
+import { TagManager } from "@/components/tag/TagManager";
 
-/** The frame of the Tags route. */
+/** The Tags manager. */
 export function TagsScreen(): ReactNode {
-    return <StackScreen>{null}</StackScreen>;
+    const { t } = useTranslation();
+    return (
+        <StackScreen title={t("tags.title")}>
+            <TagManager />
+        </StackScreen>
+    );
 }

@@ -1,14 +1,5 @@
-import type { BlockKind } from "@/utils/text/parseBlocks";
+import type { PageBlock } from "@/domain/extraction/pageBlock";
 import { collapseWhitespace } from "@/utils/text/collapseWhitespace";
-
-export type PageBlock = {
-    kind: BlockKind;
-    /** The Markdown prefix, such as "## " or "  1. ". */
-    prefix: string;
-    text: string;
-    /** The fraction of `text` that is inside links, from 0 to 1. */
-    linkDensity: number;
-};
 
 type BlockStyle = Pick<PageBlock, "kind" | "prefix">;
 
@@ -25,6 +16,8 @@ const BLOCK_TAGS = new Set(
 const ROOT_SCOPE: Scope = { style: { kind: "paragraph", prefix: "" }, listDepth: 0, isInLink: false };
 /** A row with a longer cell belongs to a layout table, whose cells are read as paragraphs. */
 const MAX_TABLE_CELL_LENGTH = 400;
+/** A line break in the source between two Chinese or Japanese characters is not a space. */
+const CJK_LINE_BREAK = /([\u3001-\u9FFF\uFF00-\uFFEF])[ \t\r]*\n\s*(?=[\u3001-\u9FFF\uFF00-\uFFEF])/g;
 
 /** Flattens the content of `root` into text blocks in document order. */
 export function collectBlocks(root: Node): PageBlock[] {
@@ -83,11 +76,11 @@ function getChildScope(tagName: string, scope: Scope): Scope {
 }
 
 function closeBlock(scope: Scope, collector: Collector): void {
-    const text = collapseWhitespace(collector.text);
+    const text = collapseWhitespace(collector.text.replace(CJK_LINE_BREAK, "$1"));
     if (text !== "") {
         const style: BlockStyle =
             collector.listMarker === null ? scope.style : { kind: "listItem", prefix: collector.listMarker };
-        const linkDensity = collapseWhitespace(collector.linkText).length / text.length;
+        const linkDensity = Math.min(1, collapseWhitespace(collector.linkText).length / text.length);
         collector.blocks.push({ ...style, text, linkDensity });
         collector.listMarker = null;
     }

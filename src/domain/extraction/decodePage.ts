@@ -1,12 +1,12 @@
-import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
-import { detect } from "chardet";
+import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { ResultType, Sniffer } from "encoding-sniffer/sniffer";
+
+import { decodeText } from "@/utils/bytes/decodeText";
 
 const CHARSET_PARAMETER = /;\s*charset\s*=\s*["']?([^\s"';,]+)/i;
 const SNIFF_CHUNK_BYTES = 1024;
 // The WHATWG prescan stops at 1,024 bytes, but a browser also obeys a later <meta> by parsing the page again.
 const MAX_SNIFF_BYTES = 512 * 1024;
-const DETECTION_SAMPLE_BYTES = 32 * 1024;
 
 /**
  * Decodes a response or a file in the WHATWG order: byte order mark, the charset of `contentType`, <meta> or XML
@@ -14,8 +14,7 @@ const DETECTION_SAMPLE_BYTES = 32 * 1024;
  */
 export function decodePage(bytes: Uint8Array, contentType = ""): string {
     const declaredEncoding = findDeclaredEncoding(bytes, contentType);
-    const text = legacyHookDecode(bytes, declaredEncoding ?? "utf-8");
-    return declaredEncoding === null && text.includes("\uFFFD") ? legacyHookDecode(bytes, detectEncoding(bytes)) : text;
+    return declaredEncoding === null ? decodeText(bytes) : legacyHookDecode(bytes, declaredEncoding);
 }
 
 function findDeclaredEncoding(bytes: Uint8Array, contentType: string): string | null {
@@ -28,10 +27,4 @@ function findDeclaredEncoding(bytes: Uint8Array, contentType: string): string | 
         }
     }
     return null;
-}
-
-function detectEncoding(bytes: Uint8Array): string {
-    const sampleStart = bytes.findIndex((byte) => byte > 0x7f);
-    const label = detect(bytes.subarray(sampleStart, sampleStart + DETECTION_SAMPLE_BYTES));
-    return normalizeEncoding(label ?? "") ?? "utf-8";
 }

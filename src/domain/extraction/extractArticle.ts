@@ -1,13 +1,51 @@
 import { Readability } from "@mozilla/readability";
 
 import { collectBlocks } from "@/domain/extraction/collectBlocks";
+import { filterBlocks } from "@/domain/extraction/filterBlocks";
+import { findMainContainer } from "@/domain/extraction/findMainContainer";
+import { findRefusalCode } from "@/domain/extraction/findRefusalCode";
+import { findTitle } from "@/domain/extraction/findTitle";
 import { formatBlocks } from "@/domain/extraction/formatBlocks";
+import { mergeSplitContainers } from "@/domain/extraction/mergeSplitContainers";
+import { getTotalWidth, isProse, type PageBlock } from "@/domain/extraction/pageBlock";
 import { parseHtml } from "@/domain/extraction/parseHtml";
+import { removeBoilerplate } from "@/domain/extraction/removeBoilerplate";
 import { validateExtractedText } from "@/domain/extraction/validateExtractedText";
+import { ProcessingError } from "@/models/errors";
 
-/** Returns the title and the main text of a page. Throws `ProcessingError` when the page has no readable article. */
-export function extractArticle({ html }: { html: string; url: string }): { title: string; text: string } {
+/** Below this length Readability retries with its filters off. Its default of 500 adds menus to a short CJK article. */
+const READABILITY_RETRY_LENGTH = 140;
+/** Readability has missed the article when it returns less than this fraction of the main container. */
+const MIN_MAIN_CONTAINER_FRACTION = 0.3;
+
+/**
+ * Returns the title and the main text of a page, in the format that `parseBlocks` reads. The title can be empty.
+ * Throws `ProcessingError` when the page exceeds a limit or has no readable article.
+ */
+export function extractArticle({ html, url }: { html: string; url: string }): { title: string; text: string } {
     const page = parseHtml(html);
-    const result = new Readability(page, { serializer: collectBlocks, keepClasses: true }).parse();
-    return { title: result?.title ?? "", text: validateExtractedText(formatBlocks(result?.content ?? [])) };
+    const title = findTitle(page, url);
+    const blocks = filterBlocks(selectArticleBlocks(page), title);
+    const refusalCode = findRefusalCode({ html, title, blocks });
+    if (refusalCode) {
+        throw new ProcessingError(
+            refusalCode,
+            `html is not an article: its ${blocks.length} blocks match ${refusalCode}`,
+        );
+    }
+    return { title, text: validateExtractedText(formatBlocks(blocks)) };
+}
+
+function selectArticleBlocks(page: Document): PageBlock[] {
+    const mainContainer = findMainContainer(page.body);
+    removeBoilerplate(page.body, mainContainer);
+    const mainBlocks = collectBlocks(mainContainer);
+    mergeSplitContainers(mainContainer);
+    const options = { serializer: collectBlocks, keepClasses: true, charThreshold: READABILITY_RETRY_LENGTH };
+    const blocks = new Readability(page, options).parse()?.content ?? [];
+    const selectedTexts = new Set(blocks.map((block) => block.text));
+    const mainProse = mainBlocks.filter(isProse);
+    const selectedMainProse = mainProse.filter((block) => selectedTexts.has(block.text));
+    const hasMissedArticle = getTotalWidth(selectedMainProse) < getTotalWidth(mainProse) * MIN_MAIN_CONTAINER_FRACTION;
+    return hasMissedArticle ? mainBlocks : blocks;
 }

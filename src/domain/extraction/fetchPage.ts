@@ -3,6 +3,7 @@ import { validateExtractedText } from "@/domain/extraction/validateExtractedText
 import { ProcessingError, type ProcessingErrorCode } from "@/models/errors";
 import { LIMITS } from "@/models/limits";
 import type { PageFetch } from "@/models/services";
+import { runWithTimeout } from "@/utils/async/runWithTimeout";
 import { concatenateBytes } from "@/utils/bytes/concatenateBytes";
 import { parseWebUrl } from "@/utils/url/parseWebUrl";
 
@@ -30,30 +31,26 @@ const PDF_CONTENT_TYPE = /^\s*application\/(?:x-)?pdf/i;
  * response has the HTTP status in `details.status`.
  */
 export async function fetchPage({ fetch, url, signal }: PageRequest): Promise<FetchedPage> {
-    if (parseWebUrl(url) === null || signal?.aborted) {
-        throw new ProcessingError("pageUnreachable", "url must be an HTTP(S) URL, and signal must not be aborted");
+    if (parseWebUrl(url) === null) {
+        throw new ProcessingError("pageUnreachable", "url must be an HTTP(S) URL");
     }
-    const controller = new AbortController();
-    let rejectRequest: (error: ProcessingError) => void;
-    const interruption = new Promise<never>((_resolve, reject) => {
-        rejectRequest = reject;
-    });
-    const handleAbort = (): void => rejectRequest(new ProcessingError("pageUnreachable", "signal was aborted"));
-    const timer = setTimeout(
-        () => rejectRequest(new ProcessingError("pageTimeout", `The request exceeded ${LIMITS.pageTimeoutMs} ms`)),
-        LIMITS.pageTimeoutMs,
-    );
-    signal?.addEventListener("abort", handleAbort);
+    const requestController = new AbortController();
     try {
-        return await Promise.race([downloadPage(fetch, url, controller.signal), interruption]);
+        return await runWithTimeout(() => downloadPage(fetch, url, requestController.signal), {
+            timeoutMs: LIMITS.pageTimeoutMs,
+            signal,
+            createError: (reason) =>
+                new ProcessingError(
+                    reason === "timeout" ? "pageTimeout" : "pageUnreachable",
+                    `The request ended: ${reason}`,
+                ),
+        });
     } catch (error) {
-        controller.abort();
+        // A refused type or size must stop the download too.
+        requestController.abort();
         throw error instanceof ProcessingError
             ? error
             : new ProcessingError("pageUnreachable", "The request failed", { cause: error });
-    } finally {
-        clearTimeout(timer);
-        signal?.removeEventListener("abort", handleAbort);
     }
 }
 

@@ -1,4 +1,4 @@
-import type { PageBlock } from "@/domain/extraction/collectBlocks";
+import type { PageBlock } from "@/domain/extraction/pageBlock";
 
 const CODE_FENCE = "```";
 

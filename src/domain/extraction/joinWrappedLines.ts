@@ -1,9 +1,9 @@
+import { hasSentenceEnd } from "@/domain/extraction/pageBlock";
 import { normalizeText } from "@/domain/validateText";
 import { getDisplayWidth } from "@/utils/text/getDisplayWidth";
 
 /** Han, kana and full-width punctuation, which are written without spaces. Korean has spaces between words. */
 const UNSPACED_CHARACTER = /[\u3000-\u30FF\u3400-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]/;
-const SENTENCE_END = /[.!?:…。！？：]["'”’»«“)）」』]*$/;
 const BULLET = /^(?:[•◦▪‣●■・]\s*|[-*]\s+)/;
 const LIST_NUMBER = /^(?:\(?\d{1,2}[.)]\s|[（(]?[\d一二三四五六七八九十]{1,3}[、）]|[①-⑳])/;
 const LOWER_CASE_START = /^\p{Ll}/u;
@@ -50,7 +50,7 @@ function isParagraphEnd(line: string, nextLine: string, fillRatio: number): bool
     if (nextLine === "" || BULLET.test(nextLine)) {
         return true;
     }
-    const endsSentence = SENTENCE_END.test(line);
+    const endsSentence = hasSentenceEnd(line) || /[:：]$/.test(line);
     // In the middle of a sentence, a leading number is an ordinal, as in "am / 3. Oktober".
     if (LIST_NUMBER.test(nextLine) && (endsSentence || LIST_NUMBER.test(line))) {
         return true;

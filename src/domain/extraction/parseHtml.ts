@@ -11,7 +11,7 @@ const EMPTY_PAGE = "<!doctype html><html><head></head><body></body></html>";
 /** Elements that are left out together with their content. */
 const SKIPPED_TAGS = new Set(
     `script style link template nav svg canvas iframe object video audio map select textarea button datalist rt rp
-    annotation annotation-xml source noscript`.split(/\s+/),
+    annotation annotation-xml source`.split(/\s+/),
 );
 /** Elements whose content is added to their parent. A page can omit, repeat or misplace the first three. */
 const UNWRAPPED_TAGS = new Set(["html", "head", "body", "font", "picture", "wbr"]);
@@ -29,6 +29,15 @@ export function parseHtml(html: string): Document {
     // The node that receives the content of each open element, or null when that content is skipped.
     const containers: (Element | null)[] = [page.body];
     let elementCount = 0;
+    // The parser reports text in pieces, split at each character reference.
+    let pendingText = "";
+
+    function flushText(): void {
+        if (pendingText !== "") {
+            containers.at(-1)?.appendChild(page.createTextNode(pendingText));
+            pendingText = "";
+        }
+    }
 
     function openElement(tagName: string, attributes: Attributes): Element | null {
         const parent = containers.at(-1);
@@ -44,12 +53,19 @@ export function parseHtml(html: string): Document {
 
     new Parser({
         onopentag(tagName, attributes) {
+            flushText();
             elementCount += 1;
             checkLimits(elementCount, containers.length);
             containers.push(openElement(tagName, attributes));
         },
-        ontext: (text) => containers.at(-1)?.appendChild(page.createTextNode(text)),
-        onclosetag: () => containers.pop(),
+        ontext(text) {
+            pendingText += text;
+        },
+        onclosetag() {
+            flushText();
+            containers.pop();
+        },
+        onend: flushText,
     }).end(html);
     return page;
 }

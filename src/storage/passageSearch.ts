@@ -1,12 +1,13 @@
+import type { Excerpt } from "@/models/chat";
 import type { Queryable } from "@/storage/database";
 import { PASSAGE_ID_STRIDE } from "@/storage/passages";
 
 const TITLE_WEIGHT = 2;
 const BODY_WEIGHT = 1;
+/** A passage gains this share of the best score of its article, because an answer often continues in another passage. */
+const ARTICLE_SCORE_WEIGHT = 0.5;
 
 export type MatchingPassage = { id: number; isTranslation: 0 | 1 };
-
-type StoredPassage = { id: number; articleId: string; articleTitle: string; text: string };
 
 /** Returns the articles in which every expression matches some passage: title matches first, then the newest. */
 export async function listMatchingArticleIds(
@@ -51,23 +52,23 @@ export function rankPassages(
     queryable: Queryable,
     matchExpression: string,
     limit: number,
-): Promise<{ id: number; score: number; tokens: string }[]> {
+): Promise<{ id: number; tokens: string }[]> {
     return queryable.selectRows(
-        `SELECT id, score, title || ' ' || body AS tokens
+        `SELECT id, title || ' ' || body AS tokens
          FROM (
              SELECT rowid AS id, -bm25(passageIndex, ${TITLE_WEIGHT}, ${BODY_WEIGHT}) AS score FROM passageIndex
              WHERE passageIndex MATCH ? AND rowid % ${PASSAGE_ID_STRIDE} <> 0
              ORDER BY score DESC LIMIT ?
          ) CROSS JOIN passageIndex ON passageIndex.rowid = id
-         ORDER BY score DESC`,
+         ORDER BY score + ${ARTICLE_SCORE_WEIGHT} * max(score) OVER (PARTITION BY id / ${PASSAGE_ID_STRIDE}) DESC, id`,
         [matchExpression, limit],
     );
 }
 
 /** Reads the text of each passage from its article, in the order of `passageIds`. */
-export function readPassages(queryable: Queryable, passageIds: number[]): Promise<StoredPassage[]> {
+export function readPassages(queryable: Queryable, passageIds: number[]): Promise<Excerpt[]> {
     return queryable.selectRows(
-        `SELECT passages.id, articleId, title AS articleTitle,
+        `SELECT articleId, title AS articleTitle,
                 substr(iif(isTranslation, ifnull(translatedText, ''), originalText), codePointOffset + 1, codePointCount)
                     AS text
          FROM json_each(?) AS requested

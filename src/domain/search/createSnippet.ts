@@ -3,7 +3,7 @@ import type { SearchTerm } from "@/domain/search/searchTerm";
 import { alignToCodePoint } from "@/domain/search/splitPassages";
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import { parseBlocks, type TextRange } from "@/utils/text/parseBlocks";
-import { splitSentences } from "@/utils/text/splitSentences";
+import { splitSentences, type Sentence } from "@/utils/text/splitSentences";
 
 /** Context before the match. It is short enough for the match to be in the first line of a row on a narrow phone. */
 const LEADING_TOKEN_COUNT = 10;
@@ -30,7 +30,7 @@ export function createSnippet(passage: string, terms: SearchTerm[]): Snippet | n
     return { text, ranges: findTermRanges(text, terms), excerpt: match.sentence.text };
 }
 
-function findBestSentence(passage: string, terms: SearchTerm[]) {
+function findBestSentence(passage: string, terms: SearchTerm[]): { sentence: Sentence; start: number } | undefined {
     const ranges = findTermRanges(passage, terms);
     const matches = splitSentences(passage, null).flatMap((sentence) => {
         const sentenceRanges = ranges.filter(({ start }) => start >= sentence.start && start < sentence.end);

@@ -1,0 +1,66 @@
+import type { AnswerContext } from "@/domain/chat/answerContext";
+import { getSentenceSeparator } from "@/domain/chat/answerLayout";
+import { buildRetrievalQueries } from "@/domain/chat/buildRetrievalQueries";
+import { fitAnswerRequest } from "@/domain/chat/fitAnswerRequest";
+import { groupTurns } from "@/domain/chat/groupTurns";
+import { numberCitations } from "@/domain/chat/numberCitations";
+import { requestAnswerSegments } from "@/domain/chat/requestAnswerSegments";
+import { retrieveExcerpts } from "@/domain/chat/retrieval/retrieveExcerpts";
+import type { ChatMessage, ChatTurn, Excerpt, MessageContent } from "@/models/chat";
+import type { AnswerRequest } from "@/models/systemAI";
+import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
+import { listChatMessages } from "@/storage/chatMessages";
+import { listCorrections } from "@/storage/corrections";
+import type { Queryable } from "@/storage/database";
+import { getSettings } from "@/storage/settings";
+
+const MAX_RECENT_TURN_COUNT = 3;
+
+/** Retrieves excerpts for `question` and has the model answer from them. Writes nothing. */
+export async function generateAnswer(context: AnswerContext, question: ChatMessage): Promise<MessageContent> {
+    const { database } = context;
+    const { generationLang } = await getSettings(database);
+    const messages = await listChatMessages(database, question.threadId);
+    const earlierTurns = groupTurns(messages.filter((message) => message.createdAt < question.createdAt));
+
+    const questions = [...earlierTurns.map((turn) => turn.question.text), question.text];
+    const excerpts = await retrieveExcerpts(database, await buildRetrievalQueries(context, questions, generationLang));
+    const request = fitAnswerRequest(
+        {
+            question: question.text,
+            outputLang: generationLang,
+            recentTurns: listRecentMessages(earlierTurns),
+            excerpts: await attachCorrections(database, excerpts),
+        },
+        TOKEN_BUDGETS.answerQuestion.inputTokenLimit,
+    );
+    context.reportExcerpts(excerpts.slice(0, request.excerpts.length));
+
+    const segments = await context.runModelCall((systemAI, signal) => requestAnswerSegments(systemAI, request, signal));
+    return {
+        ...numberCitations(segments, excerpts),
+        text: segments.map((segment) => segment.text).join(getSentenceSeparator(generationLang)),
+        lang: generationLang,
+        errorCode: null,
+    };
+}
+
+function listRecentMessages(turns: ChatTurn[]): AnswerRequest["recentTurns"] {
+    return turns
+        .slice(-MAX_RECENT_TURN_COUNT)
+        .flatMap(({ question, answer }) => (answer && answer.errorCode === null ? [question, answer] : []))
+        .map(({ role, text }) => ({ role, text }));
+}
+
+/** An article's corrections go with its best excerpt, which is the last of its excerpts to be dropped. */
+async function attachCorrections(queryable: Queryable, excerpts: Excerpt[]): Promise<AnswerRequest["excerpts"]> {
+    const articleIds = excerpts.map((excerpt) => excerpt.articleId);
+    const corrections = await listCorrections(queryable, articleIds);
+    return excerpts.map(({ articleTitle, text }, index) => ({
+        articleTitle,
+        text,
+        corrections: corrections
+            .filter((correction) => articleIds.indexOf(correction.articleId) === index)
+            .map((correction) => correction.text),
+    }));
+}

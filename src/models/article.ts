@@ -41,6 +41,9 @@ export type Article = z.infer<typeof articleSchema>;
 export type ArticleKind = Article["kind"];
 export type ArticleStatus = Article["status"];
 
+/** `articleId` is the existing article's ID when `isDuplicate` is true. Nothing was saved in that case. */
+export type SaveResult = { articleId: string; isDuplicate: boolean };
+
 export const correctionSchema = baseRecordSchema.extend({
     articleId: recordIdSchema,
     text: z.string(),

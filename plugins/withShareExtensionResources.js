@@ -13,10 +13,10 @@ function getExtensionMessages(language) {
     );
     return {
         ...share.sheet,
+        ...common.kinds,
         saved: common.saved,
         done: common.done,
         close: common.close,
-        tags: tags.title,
         findOrCreateTag: tags.findOrCreate,
         createTag: tags.create,
         unsupported: share.unsupported,

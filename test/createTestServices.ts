@@ -22,6 +22,7 @@ export function createTestServices<Overrides extends Partial<Services>>(override
         shareInbox: createMemoryShareInbox(files),
         isOnline: createObservableValue(true),
         isForeground: createObservableValue(true),
+        requestBackgroundTime: (work: Promise<void>) => work,
         getDeviceLanguageTag: () => "en-US",
         createId: (): string => randomUUID(),
         getCurrentTime: () => Date.now(),

@@ -1,7 +1,7 @@
 import {
     MANIFEST_FILE_NAME,
     type SharedItem,
-    type ShareExtensionConfiguration,
+    type ShareExtensionPreferences,
     type ShareInbox,
     type ShareManifest,
 } from "@/models/shareInbox";
@@ -16,14 +16,14 @@ export type MemoryShareInbox = ShareInbox & {
     writeEntryFiles(entryId: string, contentByFileName: ContentByFileName): void;
     /** Delivers a share as Android does. The running app saves it and shows its "Saved" sheet. */
     deliverShare(items: SharedItem[]): void;
-    getExtensionConfiguration(): ShareExtensionConfiguration | null;
+    getExtensionPreferences(): ShareExtensionPreferences | null;
 };
 
 /** Creates a `ShareInbox` that keeps the files of its entries in `files`, from where the app can copy them. */
 export function createMemoryShareInbox({ bytesByUri }: Pick<MemoryFileStore, "bytesByUri">): MemoryShareInbox {
     const modificationTimesByEntryId = new Map<string, number>();
     const shareListeners = new Set<(items: SharedItem[]) => void>();
-    let extensionConfiguration: ShareExtensionConfiguration | null = null;
+    let extensionPreferences: ShareExtensionPreferences | null = null;
 
     function writeEntryFiles(entryId: string, contentByFileName: ContentByFileName): void {
         modificationTimesByEntryId.set(entryId, Date.now());
@@ -38,7 +38,7 @@ export function createMemoryShareInbox({ bytesByUri }: Pick<MemoryFileStore, "by
         addEntry: (entryId, manifest, attachments) =>
             writeEntryFiles(entryId, { ...attachments, [MANIFEST_FILE_NAME]: JSON.stringify(manifest) }),
         deliverShare: (items) => shareListeners.forEach((listener) => listener(items)),
-        getExtensionConfiguration: () => extensionConfiguration,
+        getExtensionPreferences: () => extensionPreferences,
         getEntryFileUri,
         listEntryIds: async () => [...modificationTimesByEntryId.keys()],
         getEntryModificationTime: async (entryId) => modificationTimesByEntryId.get(entryId) ?? null,
@@ -54,8 +54,8 @@ export function createMemoryShareInbox({ bytesByUri }: Pick<MemoryFileStore, "by
                 }
             }
         },
-        async writeExtensionConfiguration(configuration) {
-            extensionConfiguration = configuration;
+        async writeExtensionPreferences(preferences) {
+            extensionPreferences = preferences;
         },
         subscribeToShares(listener) {
             shareListeners.add(listener);

@@ -25,6 +25,8 @@ export interface FileStore {
     findFileUri(fileRef: string): Promise<string | null>;
     /** Succeeds when the file does not exist. */
     deleteFile(fileRef: string): Promise<void>;
+    /** Deletes the copy that a picker, the camera or the recorder left in the cache. Succeeds when there is none. */
+    deleteTemporaryFile(uri: string): Promise<void>;
     listFileRefs(): Promise<string[]>;
     getByteCount(uri: string): Promise<number>;
     openReader(uri: string): Promise<FileChunkReader>;

@@ -23,6 +23,8 @@ export interface Services {
     shareInbox: ShareInbox;
     isOnline: ObservableValue<boolean>;
     isForeground: ObservableValue<boolean>;
+    /** Delays the app's suspension until `work` has settled, for as long as the system allows. */
+    requestBackgroundTime(work: Promise<void>): Promise<void>;
     /** Returns the BCP 47 tag of the device's first preferred language. */
     getDeviceLanguageTag(): string;
     createId(): string;

@@ -34,6 +34,8 @@ export const shareManifestSchema = z.discriminatedUnion("kind", [
     itemSchema.extend({
         kind: z.enum(["pdf", "photo", "audio"]),
         fileName: fileNameSchema,
+        /** The address of a PDF that was shared from a browser. */
+        url: z.string().optional(),
         audioDurationSeconds: z.number().nonnegative().optional(),
     }),
     entrySchema.extend({ kind: z.literal("tags"), ...tagSelectionSchema.shape }),
@@ -41,22 +43,23 @@ export const shareManifestSchema = z.discriminatedUnion("kind", [
 
 export type ShareManifest = z.infer<typeof shareManifestSchema>;
 
+export type ItemManifest = Exclude<ShareManifest, { kind: "tags" }>;
+
 /** One thing that another app shared. */
 export type SharedItem = { title?: string } & (
     | { kind: "url"; url: string; html?: string }
     | { kind: "text"; text: string }
-    | { kind: "pdf" | "photo" | "audio"; fileUri: string; audioDurationSeconds?: number }
+    | { kind: "pdf" | "photo" | "audio"; fileUri: string; url?: string; audioDurationSeconds?: number }
     | { kind: "unsupported" }
 );
 
-/** What the share extension reads from the app. It mirrors targets/share/ExtensionConfiguration.swift. */
-export type ShareExtensionConfiguration = {
-    language: Language;
+/** What the share extension reads from the app. It mirrors targets/share/Preferences.swift. */
+export type ShareExtensionPreferences = {
+    /** Null while the interface follows the device language. */
+    interfaceLang: Language | null;
     appearance: Appearance;
     /** The visible tags, most used first. */
     tagNames: string[];
-    strings: Record<string, string>;
-    limits: Record<string, number>;
 };
 
 /** The channel through which shared items reach the app. */
@@ -69,7 +72,7 @@ export interface ShareInbox {
     /** Returns milliseconds since the Unix epoch, or null when the time is unknown. */
     getEntryModificationTime(entryId: string): Promise<number | null>;
     deleteEntry(entryId: string): Promise<void>;
-    writeExtensionConfiguration(configuration: ShareExtensionConfiguration): Promise<void>;
+    writeExtensionPreferences(preferences: ShareExtensionPreferences): Promise<void>;
     /** Reports each share that Android delivers to the app itself, starting with the one that launched it. */
     subscribeToShares(listener: (items: SharedItem[]) => void): Unsubscribe;
 }

@@ -1,0 +1,59 @@
+import { listNameKeys } from "@/domain/concepts/conceptNames";
+import type { Concept, ConceptNames } from "@/models/concept";
+import type { Language } from "@/models/language";
+import { listNameMatches, type ConceptNameKey, type NameKind } from "@/storage/conceptNames";
+import { findConceptById } from "@/storage/concepts";
+import type { Queryable } from "@/storage/database";
+
+type MatchRule = { proposedKind: NameKind; existingKind: NameKind; requiresSameLanguage?: boolean };
+
+// In order of precedence. Equal English titles outrank a title that is equal only across languages, because German
+// "Gift" is "Poison". Two equal aliases are not a match.
+const MATCH_RULES: MatchRule[] = [
+    { proposedKind: "title", existingKind: "title", requiresSameLanguage: true },
+    { proposedKind: "englishTitle", existingKind: "englishTitle" },
+    { proposedKind: "englishTitle", existingKind: "title" },
+    { proposedKind: "title", existingKind: "title" },
+    { proposedKind: "title", existingKind: "englishTitle" },
+    { proposedKind: "title", existingKind: "alias" },
+    { proposedKind: "englishTitle", existingKind: "alias" },
+    { proposedKind: "alias", existingKind: "title" },
+    { proposedKind: "alias", existingKind: "englishTitle" },
+];
+
+/** Returns the existing concept, hidden or not, that `names` in the language `lang` refer to. */
+export async function findMatchingConcept(
+    queryable: Queryable,
+    names: ConceptNames,
+    lang: Language,
+): Promise<Concept | null> {
+    const proposedKeys = listNameKeys(names);
+    const candidates = await listNameMatches(
+        queryable,
+        proposedKeys.map(({ nameKey }) => nameKey),
+    );
+    for (const rule of MATCH_RULES) {
+        const match = candidates
+            .filter((candidate) => !rule.requiresSameLanguage || candidate.lang === lang)
+            .find((candidate) => satisfiesRule(rule, proposedKeys, candidate));
+        if (match) {
+            return findConceptById(queryable, match.id);
+        }
+    }
+    return null;
+}
+
+/** Returns true when two sets of names refer to one concept. */
+export function haveMatchingNames(first: ConceptNames, second: ConceptNames): boolean {
+    const firstKeys = listNameKeys(first);
+    return listNameKeys(second).some((secondKey) =>
+        MATCH_RULES.some((rule) => satisfiesRule(rule, firstKeys, secondKey)),
+    );
+}
+
+function satisfiesRule(rule: MatchRule, proposedKeys: ConceptNameKey[], existingKey: ConceptNameKey): boolean {
+    return (
+        existingKey.kind === rule.existingKind &&
+        proposedKeys.some(({ kind, nameKey }) => kind === rule.proposedKind && nameKey === existingKey.nameKey)
+    );
+}

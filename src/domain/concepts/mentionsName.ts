@@ -1,0 +1,43 @@
+import { getSingleUnitKey, getSingularStem, isAcronym, splitNameUnits } from "@/domain/concepts/getNameKey";
+import { isCjkWord, splitWords } from "@/utils/text/tokenizeText";
+
+const FUNCTION_WORDS = new Set(
+    "the an of and for in on to der die das des und von el la los las de del y en".split(" "),
+);
+const MIN_STEM_LENGTH = 4;
+const MAX_SUFFIX_LENGTH = 3;
+const DIGIT_OR_SYMBOL = /[\d+#%]/;
+
+/** Returns true when `text` has every content word of `name`, in any order and with any inflection. */
+export function mentionsName(text: string, name: string): boolean {
+    if (isAcronym(name)) {
+        return splitNameUnits(text).filter(isAcronym).map(getSingleUnitKey).includes(getSingleUnitKey(name));
+    }
+    const nameWords = listContentWords(name);
+    const textWords = splitWords(text);
+    return nameWords.length > 0 && nameWords.every((nameWord) => containsWord(textWords, nameWord));
+}
+
+/** Returns the folded words of `name` without articles, prepositions and conjunctions. */
+export function listContentWords(name: string): string[] {
+    return splitWords(name).filter((word) => !FUNCTION_WORDS.has(word));
+}
+
+function containsWord(textWords: string[], nameWord: string): boolean {
+    if (isCjkWord(nameWord)) {
+        return [...nameWord].every((character) => textWords.some((word) => word.includes(character)));
+    }
+    if (nameWord.length <= MIN_STEM_LENGTH || DIGIT_OR_SYMBOL.test(nameWord)) {
+        return containsSingularOrPlural(textWords, nameWord);
+    }
+    const stem = nameWord.slice(0, Math.max(MIN_STEM_LENGTH, nameWord.length - MAX_SUFFIX_LENGTH));
+    return (
+        textWords.some((word) => word.startsWith(stem) || word.includes(nameWord)) ||
+        containsSingularOrPlural(textWords, nameWord)
+    );
+}
+
+function containsSingularOrPlural(textWords: string[], nameWord: string): boolean {
+    const stem = getSingularStem(nameWord);
+    return textWords.some((word) => word[0] === nameWord[0] && getSingularStem(word) === stem);
+}

@@ -1,0 +1,113 @@
+import { adoptProposedNames } from "@/domain/concepts/adoptProposedNames";
+import { isCurated, listCitedArticleIds, selectUpToDatePoints } from "@/domain/concepts/conceptContent";
+import { insertConcept } from "@/domain/concepts/conceptRecords";
+import { findMatchingConcept } from "@/domain/concepts/findMatchingConcept";
+import { normalizeProposedNames } from "@/domain/concepts/normalizeProposedNames";
+import { relocateExcerpt } from "@/domain/concepts/relocateExcerpt";
+import { requestRefresh } from "@/domain/concepts/requestRefresh";
+import { removeSource, saveSource } from "@/domain/concepts/sourceRecords";
+import { createPair, updateArticleLinks } from "@/domain/concepts/updateLinks";
+import { getOrganizedText, type Article } from "@/models/article";
+import type { Concept, ConceptProposal, ConceptSource } from "@/models/concept";
+import type { Priority } from "@/models/job";
+import type { Language } from "@/models/language";
+import type { ConceptPair } from "@/storage/conceptLinks";
+import { findConceptById } from "@/storage/concepts";
+import { hasSources, listSourcesByArticle } from "@/storage/conceptSources";
+import { listCorrections } from "@/storage/corrections";
+import type { Queryable, Transaction } from "@/storage/database";
+import { findRecord } from "@/storage/records";
+
+type Publication = { articleId: string; outputLang: Language; proposals: ConceptProposal[]; priority: Priority };
+
+/**
+ * Makes an article a source of exactly the proposed concepts and of the curated ones that it already fed, updates
+ * their links and queues their refreshes. The article row must already have the text that the proposals quote.
+ */
+export async function publishConceptSources(
+    transaction: Transaction,
+    { articleId, outputLang, proposals, priority }: Publication,
+): Promise<void> {
+    const article = await findRecord(transaction, "article", articleId);
+    if (!article) {
+        throw new Error(`Cannot publish concept sources: article "${articleId}" does not exist`);
+    }
+    const previousSources = await listSourcesByArticle(transaction, articleId);
+
+    const proposalsByConceptId = new Map<string, ConceptProposal>();
+    for (const proposal of proposals.filter(({ excerpt }) => getOrganizedText(article).includes(excerpt))) {
+        const concept = await resolveProposal(transaction, proposal, outputLang);
+        if (proposalsByConceptId.has(concept.id)) {
+            continue;
+        }
+        proposalsByConceptId.set(concept.id, proposal);
+        const previousSource = previousSources.find((source) => source.conceptId === concept.id);
+        const keepsPassage = previousSource && (await hasRetainedPoint(transaction, concept, articleId));
+        const retainedExcerpt = keepsPassage ? relocateExcerpt(article, concept, previousSource) : null;
+        await saveSource(transaction, { conceptId: concept.id, articleId }, retainedExcerpt ?? proposal);
+        await requestRefresh(transaction, concept, priority);
+    }
+    for (const source of previousSources.filter(({ conceptId }) => !proposalsByConceptId.has(conceptId))) {
+        await keepOrRemoveSource(transaction, article, source, priority);
+    }
+
+    await updateArticleLinks(transaction, {
+        articleId,
+        previousConceptIds: previousSources.map((source) => source.conceptId),
+        conceptIds: [...proposalsByConceptId.keys()],
+        proposedPairs: await listProposedPairs(transaction, proposalsByConceptId, outputLang),
+    });
+}
+
+async function resolveProposal(transaction: Transaction, proposal: ConceptProposal, lang: Language): Promise<Concept> {
+    const concept = await findMatchingConcept(transaction, proposal, lang);
+    if (concept) {
+        return adoptProposedNames(transaction, concept, proposal, lang);
+    }
+    const { title, englishTitle, aliases } = proposal;
+    return insertConcept(transaction, { title, englishTitle, aliases, lang });
+}
+
+/** A point that no refresh will rewrite must keep leading to the passage that it was written from. */
+async function hasRetainedPoint(queryable: Queryable, concept: Concept, articleId: string): Promise<boolean> {
+    if (!concept.userEdited) {
+        return false;
+    }
+    const corrections = await listCorrections(queryable, listCitedArticleIds(concept.keyPoints));
+    return listCitedArticleIds(selectUpToDatePoints(concept.keyPoints, corrections)).includes(articleId);
+}
+
+async function keepOrRemoveSource(
+    transaction: Transaction,
+    article: Article,
+    source: ConceptSource,
+    priority: Priority,
+): Promise<void> {
+    const concept = await findConceptById(transaction, source.conceptId);
+    const excerpt = concept && isCurated(concept) ? relocateExcerpt(article, concept, source) : null;
+    if (!concept || !excerpt) {
+        await removeSource(transaction, source, priority);
+        return;
+    }
+    await saveSource(transaction, source, excerpt);
+    await requestRefresh(transaction, concept, priority);
+}
+
+/** A related title creates no concept: it links only to one that has sources. */
+async function listProposedPairs(
+    queryable: Queryable,
+    proposalsByConceptId: Map<string, ConceptProposal>,
+    lang: Language,
+): Promise<ConceptPair[]> {
+    const pairs: ConceptPair[] = [];
+    for (const [conceptId, { relatedTitles }] of proposalsByConceptId) {
+        for (const title of relatedTitles) {
+            const names = normalizeProposedNames({ title, englishTitle: title, aliases: [] });
+            const relatedConcept = names && (await findMatchingConcept(queryable, names, lang));
+            if (relatedConcept && (await hasSources(queryable, relatedConcept.id))) {
+                pairs.push(createPair(conceptId, relatedConcept.id));
+            }
+        }
+    }
+    return pairs;
+}

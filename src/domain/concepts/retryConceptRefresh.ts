@@ -1,0 +1,10 @@
+import { getMergeRoot } from "@/domain/concepts/mergeChain";
+import { requestRefresh } from "@/domain/concepts/requestRefresh";
+import type { Database } from "@/storage/database";
+
+/** Replaces a failed or waiting refresh with one that runs at once. Throws `ConceptError`. */
+export function retryConceptRefresh(database: Database, conceptId: string): Promise<void> {
+    return database.runTransaction(async (transaction) => {
+        await requestRefresh(transaction, await getMergeRoot(transaction, conceptId));
+    });
+}

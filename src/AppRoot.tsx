@@ -9,6 +9,7 @@ import { Provider as StoreProvider } from "react-redux";
 import { InterfaceProviders } from "@/components/layout/InterfaceProviders";
 import { ErrorBoundary } from "@/components/recovery/ErrorBoundary";
 import { RecoveryView } from "@/components/recovery/RecoveryView";
+import { ShareBridge } from "@/components/share/ShareBridge";
 import { RuntimeContext } from "@/context/RuntimeContext";
 import { getDefaultLanguage } from "@/domain/language/getDefaultLanguage";
 import { useAppStartup } from "@/hooks/useAppStartup";
@@ -66,6 +67,7 @@ function RunningApp(): ReactNode {
         <InterfaceProviders language={language} appearance={appearance}>
             <ErrorBoundary>
                 <RootNavigator />
+                <ShareBridge />
             </ErrorBoundary>
         </InterfaceProviders>
     );

@@ -1,10 +1,16 @@
+import { createAvailabilityMonitor } from "@/domain/ai/createAvailabilityMonitor";
+import { createModelScheduler } from "@/domain/ai/createModelScheduler";
 import type { AppRuntime } from "@/domain/appRuntime";
+import { startBackgroundController } from "@/domain/background/startBackgroundController";
+import { createChatRunner } from "@/domain/chat/createChatRunner";
 import { completeFirstLaunch } from "@/domain/completeFirstLaunch";
-import type { QueueActivity } from "@/models/job";
+import { observeDeviceLanguage } from "@/domain/language/observeDeviceLanguage";
+import { startWorker } from "@/domain/pipeline/startWorker";
+import { startInboxImporter } from "@/domain/sharing/startInboxImporter";
+import { startSyncEngine } from "@/domain/sync/startSyncEngine";
 import type { Services } from "@/models/services";
 import { observeSettings } from "@/storage/observeSettings";
 import { openDatabase } from "@/storage/openDatabase";
-import { createObservableValue } from "@/utils/async/createObservableValue";
 
 const runtimesByServices = new WeakMap<Services, Promise<AppRuntime>>();
 
@@ -26,19 +32,46 @@ export function initializeApp(services: Services): Promise<AppRuntime> {
 async function createRuntime(services: Services): Promise<AppRuntime> {
     const database = await openDatabase(services);
     await completeFirstLaunch(database, services.getDeviceLanguageTag());
+    const settings = await observeSettings(database);
+    const languageObserver = await observeDeviceLanguage(services, database);
+    const availabilityMonitor = await createAvailabilityMonitor(services);
+    const modelScheduler = createModelScheduler(services.systemAI);
+    const chatRunner = createChatRunner({ services, database, modelScheduler, availabilityMonitor });
+    const worker = await startWorker({ services, database, modelScheduler, availabilityMonitor });
+    const inboxImporter = startInboxImporter({ services, database });
+    const backgroundController = startBackgroundController({ services, worker, inboxImporter });
+    const syncEngine = await startSyncEngine({ services, database });
 
     return {
         services,
         database,
+        modelScheduler,
+        availabilityMonitor,
+        worker,
+        chatRunner,
+        inboxImporter,
+        backgroundController,
+        syncEngine,
         liveValues: {
-            settings: await observeSettings(database),
-            aiAvailability: createObservableValue(await services.systemAI.getAvailability()),
-            deviceLanguageTag: createObservableValue(services.getDeviceLanguageTag()),
+            settings,
+            aiAvailability: availabilityMonitor.availability,
+            deviceLanguageTag: languageObserver.deviceLanguageTag,
             isOnline: services.isOnline,
-            queueActivity: createObservableValue<QueueActivity>({ isWorking: false, currentJob: null, progress: 0 }),
+            queueActivity: worker.activity,
+            chatActivity: chatRunner.activity,
+            syncStatus: syncEngine.status,
         },
         async stopApp() {
             runtimesByServices.delete(services);
+            backgroundController.stopController();
+            languageObserver.stopObserving();
+            availabilityMonitor.stopMonitor();
+            await Promise.all([
+                syncEngine.stopEngine(),
+                inboxImporter.stopImporter(),
+                chatRunner.stopRunner(),
+                worker.stopWorker(),
+            ]);
             await database.closeConnection();
         },
     };

@@ -12,6 +12,7 @@ import type { Language } from "@/models/language";
 import type { ProposedConcept } from "@/models/systemAI";
 import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
 import type { Queryable } from "@/storage/database";
+import { interleaveLists } from "@/utils/lists/interleaveLists";
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import { groupByTokenLimit } from "@/utils/text/groupByTokenLimit";
 import { splitSentences, type Sentence } from "@/utils/text/splitSentences";

@@ -1,8 +1,15 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import { StackScreen } from "@/components/layout/StackScreen";
+import { HiddenItemList } from "@/components/settings/HiddenItemList";
 
-/** The frame of the HiddenItems route. */
+/** Restores hidden concepts and tags. */
 export function HiddenItemsScreen(): ReactNode {
-    return <StackScreen>{null}</StackScreen>;
+    const { t } = useTranslation();
+    return (
+        <StackScreen title={t("settings.hidden.title")}>
+            <HiddenItemList />
+        </StackScreen>
+    );
 }

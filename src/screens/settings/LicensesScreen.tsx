@@ -1,8 +1,15 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import { StackScreen } from "@/components/layout/StackScreen";
+import { LicenseList } from "@/components/settings/LicenseList";
 
-/** The frame of the Licenses route. */
+/** The notices of the fonts and packages that ship in the app. */
 export function LicensesScreen(): ReactNode {
-    return <StackScreen>{null}</StackScreen>;
+    const { t } = useTranslation();
+    return (
+        <StackScreen title={t("settings.licenses.title")}>
+            <LicenseList />
+        </StackScreen>
+    );
 }

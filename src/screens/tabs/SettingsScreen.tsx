@@ -1,10 +1,24 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 
 import { TabScreen } from "@/components/layout/TabScreen";
+import { AppSection } from "@/components/settings/AppSection";
+import { DataSection } from "@/components/settings/DataSection";
+import { LanguageSection } from "@/components/settings/LanguageSection";
+import { LibrarySection } from "@/components/settings/LibrarySection";
 
 /** The Settings tab. */
 export function SettingsScreen(): ReactNode {
     const { t } = useTranslation();
-    return <TabScreen title={t("common.tabs.Settings")}>{null}</TabScreen>;
+    return (
+        <TabScreen title={t("common.tabs.Settings")}>
+            <ScrollView contentContainerClassName="gap-6 px-5 pb-8 pt-3">
+                <LanguageSection />
+                <LibrarySection />
+                <DataSection />
+                <AppSection />
+            </ScrollView>
+        </TabScreen>
+    );
 }

@@ -5,6 +5,10 @@ import { languageSchema } from "@/models/language";
 import { baseRecordSchema, recordIdSchema, timestampSchema } from "@/models/record";
 
 export const articleSchema = baseRecordSchema.extend({
+    /** Time of the last change to a field other than the title fields. Sync merges the two groups separately. */
+    contentUpdatedAt: timestampSchema,
+    /** Time at which the user last supplied `originalText`. */
+    contentUserUpdatedAt: timestampSchema,
     kind: z.enum(["url", "text", "pdf", "photo", "audio", "share"]),
     /** The displayed title: translated when the text is translated. */
     title: z.string(),

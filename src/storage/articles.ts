@@ -35,16 +35,34 @@ export async function findArticleIdByNormalizedUrl(
 }
 
 /** Returns another article with the same `text` that was saved under, or redirected to, `normalizedUrl`. */
-export async function findDuplicateArticleId(
+export async function findDuplicateArticle(
     queryable: Queryable,
     { articleId, normalizedUrl, text }: { articleId: string; normalizedUrl: string; text: string },
-): Promise<string | null> {
-    const row = await queryable.selectFirstRow<{ id: string }>(
-        `SELECT id FROM articles
+): Promise<{ id: string; isOlder: boolean } | null> {
+    const row = await queryable.selectFirstRow<{ id: string; isOlder: number }>(
+        `SELECT id, (createdAt, id) < (SELECT createdAt, id FROM articles WHERE id = ?) AS isOlder FROM articles
          WHERE (normalizedUrl = ? OR normalizedRedirectUrl = ?) AND id <> ? AND originalText = ? LIMIT 1`,
-        [normalizedUrl, normalizedUrl, articleId, text],
+        [articleId, normalizedUrl, normalizedUrl, articleId, text],
     );
-    return row?.id ?? null;
+    return row && { id: row.id, isOlder: row.isOlder === 1 };
+}
+
+/** Returns those of `articleIds` that have a job, or that have unfinished work on the device `deviceId`. */
+export function listArticlesWithWork(
+    queryable: Queryable,
+    articleIds: string[],
+    deviceId: string,
+): Promise<(ArticleState & { id: string })[]> {
+    return queryable.selectRows(
+        `SELECT id, status, errorCode, outputLang, processingDeviceId FROM articles
+         WHERE id IN (SELECT value FROM json_each(?)) AND (
+             EXISTS (SELECT 1 FROM jobs WHERE articleId = articles.id)
+             OR processingDeviceId = ? AND (
+                 status <> 'done' OR EXISTS (SELECT 1 FROM corrections WHERE articleId = articles.id AND NOT applied)
+             )
+         )`,
+        [JSON.stringify(articleIds), deviceId],
+    );
 }
 
 /** Records where the article's fetch was redirected to. The column is device-local, so the record is not stamped. */

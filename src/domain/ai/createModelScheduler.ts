@@ -4,8 +4,8 @@ import type { Priority } from "@/models/job";
 import type { SystemAI } from "@/models/systemAI";
 import { runWithTimeout } from "@/utils/async/runWithTimeout";
 
-/** The longest output takes about 70 seconds at 30 tokens a second, and the adapter can repeat a request once. */
-const DEFAULT_TIMEOUT_MS = 180_000;
+/** The longest output takes about 70 seconds at 30 tokens a second, and one call can make three requests. */
+const DEFAULT_TIMEOUT_MS = 240_000;
 
 type ModelCallOptions = { priority: Priority; signal?: AbortSignal; timeoutMs?: number };
 

@@ -21,7 +21,7 @@ export async function deleteArticleRecords(
         await deleteJob(transaction, job);
     }
     for (const correction of await listCorrections(transaction, [articleId])) {
-        await deleteRecord(transaction, "correction", correction.id, origin);
+        await deleteRecord(transaction, "correction", correction.id, "system");
     }
     await removeArticleTags(transaction, articleId);
     await removeArticleFromConcepts(transaction, articleId);

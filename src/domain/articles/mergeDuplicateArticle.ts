@@ -9,8 +9,12 @@ import { listCorrections } from "@/storage/corrections";
 import type { Transaction } from "@/storage/database";
 import { findRecord, updateRecord } from "@/storage/records";
 import { getSettings } from "@/storage/settings";
+import { markTombstoneMerged } from "@/storage/tombstones";
 
-/** Moves the tags, corrections, concept sources and user's title of `duplicateId` to `targetId`, then deletes it. */
+/**
+ * Moves the tags, corrections, concept sources and user's title of `duplicateId` to `targetId`, then deletes it.
+ * The target must be the older article, or two devices would delete each other's copy. The duplicate's row may be gone.
+ */
 export async function mergeDuplicateArticle(
     transaction: Transaction,
     duplicateId: string,
@@ -25,6 +29,7 @@ export async function mergeDuplicateArticle(
     await moveArticleTags(transaction, duplicateId, targetId);
     await moveArticleSources(transaction, duplicateId, targetId);
     await deleteArticleRecords(transaction, duplicateId, "system");
+    await markTombstoneMerged(transaction, "article", duplicateId, targetId);
 }
 
 async function moveUserTitle(transaction: Transaction, duplicateId: string, target: Article): Promise<void> {
@@ -33,20 +38,14 @@ async function moveUserTitle(transaction: Transaction, duplicateId: string, targ
         return;
     }
     const { title, titleOrigin, originalTitle } = duplicate;
-    await updateRecord(transaction, "article", target.id, { title, titleOrigin, originalTitle }, "system");
+    await updateRecord(transaction, "article", target.id, { title, titleOrigin, originalTitle }, "user");
     await indexArticle(transaction, target.id);
 }
 
 async function moveCorrections(transaction: Transaction, duplicateId: string, target: Article): Promise<void> {
     const corrections = await listCorrections(transaction, [duplicateId]);
     for (const correction of corrections) {
-        await updateRecord(
-            transaction,
-            "correction",
-            correction.id,
-            { articleId: target.id, applied: false },
-            "system",
-        );
+        await updateRecord(transaction, "correction", correction.id, { articleId: target.id, applied: false }, "user");
     }
     // Another device's article is queued by that device, when it pulls the corrections.
     const { deviceId } = await getSettings(transaction);

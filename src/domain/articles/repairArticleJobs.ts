@@ -1,6 +1,6 @@
 import { getInputVersion } from "@/domain/articles/getInputVersion";
 import { PRIORITIES, type Job } from "@/models/job";
-import { findArticleState, getArticle, type ArticleState } from "@/storage/articles";
+import { getArticle, listArticlesWithWork, type ArticleState } from "@/storage/articles";
 import { listCorrections } from "@/storage/corrections";
 import type { Transaction } from "@/storage/database";
 import { findJobResult, hasJobResult } from "@/storage/jobResults";
@@ -11,13 +11,10 @@ import { getSettings } from "@/storage/settings";
  * Makes this device's jobs agree with articles that a pull or a restore has written, or whose corrections it has
  * written. It changes no synced record, and writes nothing when the jobs already agree.
  */
-export async function repairArticleJobs(transaction: Transaction, articleIds: Iterable<string>): Promise<void> {
+export async function repairArticleJobs(transaction: Transaction, articleIds: string[]): Promise<void> {
     const { deviceId } = await getSettings(transaction);
-    for (const articleId of articleIds) {
-        const state = await findArticleState(transaction, articleId);
-        if (state) {
-            await repairArticleJob(transaction, articleId, state, state.processingDeviceId === deviceId);
-        }
+    for (const { id, ...state } of await listArticlesWithWork(transaction, articleIds, deviceId)) {
+        await repairArticleJob(transaction, id, state, state.processingDeviceId === deviceId);
     }
 }
 

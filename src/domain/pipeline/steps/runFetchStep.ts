@@ -3,7 +3,7 @@ import { storeArticleFile } from "@/domain/articles/storeArticleFile";
 import { writeArticleText, type ArticleContent } from "@/domain/articles/writeArticleText";
 import type { JobContext, NextStep } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
-import { findDuplicateArticleId, saveRedirectUrl } from "@/storage/articles";
+import { findDuplicateArticle, saveRedirectUrl } from "@/storage/articles";
 import type { Transaction } from "@/storage/database";
 import { updateRecord } from "@/storage/records";
 import { normalizeUrl } from "@/utils/url/normalizeUrl";
@@ -44,12 +44,15 @@ async function saveFetchedContent(
     content: ArticleContent,
 ): Promise<NextStep> {
     const normalizedUrl = normalizeUrl(finalUrl);
-    const targetId = await findDuplicateArticleId(transaction, { articleId, normalizedUrl, text: content.text });
-    if (targetId !== null) {
-        await mergeDuplicateArticle(transaction, articleId, targetId);
+    const duplicate = await findDuplicateArticle(transaction, { articleId, normalizedUrl, text: content.text });
+    if (duplicate?.isOlder) {
+        await mergeDuplicateArticle(transaction, articleId, duplicate.id);
         return null;
     }
     await saveRedirectUrl(transaction, articleId, normalizedUrl);
     await writeArticleText(transaction, articleId, content, "system");
+    if (duplicate) {
+        await mergeDuplicateArticle(transaction, duplicate.id, articleId);
+    }
     return { step: "detectLanguage" };
 }

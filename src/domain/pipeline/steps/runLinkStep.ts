@@ -27,7 +27,7 @@ export async function runLinkStep(context: JobContext, article: Article): Promis
     const translation = await findJobResult(context.database, context.job.id, "translation");
     const summary = await loadStepResult(context, "summary");
     const tagNames = await loadStepResult(context, "tagNames");
-    const proposals = await proposeConcepts(context, { ...input, articleId }).catch((error: unknown) => {
+    const proposals = await proposeConcepts(context, input).catch((error: unknown) => {
         // A first summary is worth publishing without concepts. Publishing again would remove the article's sources.
         if (isModelError(error, "refused") && summary.isGenerated && article.outputLang === null) {
             return [];

@@ -7,12 +7,10 @@ import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import { ModelError, ProcessingError } from "@/models/errors";
 import { runWithTimeout } from "@/utils/async/runWithTimeout";
-import { splitAtSentences } from "@/utils/text/splitAtSentences";
 
 const RECOGNITION_TIMEOUT_MS = 60_000;
 /** Includes the download of the language's speech assets. */
 const TRANSCRIPTION_TIMEOUT_MS = 3_600_000;
-const TRANSCRIPT_PARAGRAPH_TOKEN_LIMIT = 200;
 
 const EMPTY_RESULT_CODES = { photo: "photoWithoutText", audio: "audioWithoutSpeech", pdf: "pdfWithoutText" } as const;
 
@@ -59,21 +57,10 @@ async function recognizeImage(
     );
 }
 
-async function transcribeRecording(context: JobContext, fileUri: string, { spokenLang }: Article): Promise<string> {
+function transcribeRecording(context: JobContext, fileUri: string, { spokenLang }: Article): Promise<string> {
     const languageTag = spokenLang ?? context.services.getDeviceLanguageTag();
-    const transcript = await runRecognizer(context, TRANSCRIPTION_TIMEOUT_MS, (signal) =>
+    return runRecognizer(context, TRANSCRIPTION_TIMEOUT_MS, (signal) =>
         context.services.systemAI.transcribeAudio({ fileUri, languageTag }, signal),
-    );
-    return transcript
-        .split(/\n+/)
-        .flatMap((line) => splitIntoParagraphs(line, languageTag))
-        .join("\n\n");
-}
-
-/** An hour of speech can arrive as one line, which the reader could neither virtualize nor scroll into. */
-function splitIntoParagraphs(line: string, languageTag: string): string[] {
-    return splitAtSentences(line, languageTag, TRANSCRIPT_PARAGRAPH_TOKEN_LIMIT).map(({ start, end }) =>
-        line.slice(start, end),
     );
 }
 

@@ -1,7 +1,8 @@
+import { countListTokens } from "@/domain/ai/countListTokens";
 import { isModelError } from "@/domain/ai/isModelError";
 import { mapChunks } from "@/domain/ai/mapChunks";
 import { deriveTitleFromText, normalizeTitle } from "@/domain/articles/articleTitles";
-import { countListTokens, loadStepInput, type StepInput } from "@/domain/pipeline/steps/stepInput";
+import { loadStepInput, type StepInput } from "@/domain/pipeline/steps/stepInput";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import { normalizeText } from "@/domain/validateText";
 import type { Article } from "@/models/article";

@@ -6,7 +6,6 @@ import type { TagRequest } from "@/models/systemAI";
 import { saveJobResult } from "@/storage/jobResults";
 import { listTagNamesInLanguage } from "@/storage/tagSuggestions";
 
-const MAX_TAG_COUNT = 5;
 const EXISTING_TAG_COUNT = 30;
 
 /** Asks the model for tags. It is offered the tags in use for the output language, so that it reuses them. */
@@ -16,7 +15,7 @@ export async function runTagStep(context: JobContext, article: Article): Promise
     const existingTagNames = await listTagNamesInLanguage(context.database, outputLang, EXISTING_TAG_COUNT);
     const tagNames = await suggestTags(context, { title, outputLang, corrections, points, existingTagNames });
     await context.completeStep(async (transaction) => {
-        await saveJobResult(transaction, context.job.id, "tagNames", tagNames.slice(0, MAX_TAG_COUNT));
+        await saveJobResult(transaction, context.job.id, "tagNames", tagNames);
         return { step: "link" };
     });
 }

@@ -1,6 +1,7 @@
+import { countListTokens } from "@/domain/ai/countListTokens";
 import { mapChunks } from "@/domain/ai/mapChunks";
 import { normalizeTitle } from "@/domain/articles/articleTitles";
-import { countListTokens, loadStepInput } from "@/domain/pipeline/steps/stepInput";
+import { loadStepInput } from "@/domain/pipeline/steps/stepInput";
 import { applyTranslations, listTranslationUnits } from "@/domain/pipeline/steps/translationUnits";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";

@@ -3,11 +3,9 @@ import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import type { Language } from "@/models/language";
 import { LIMITS } from "@/models/limits";
-import { LIST_ITEM_TOKEN_COUNT } from "@/models/tokenBudgets";
 import { listCorrections } from "@/storage/corrections";
 import { findJobResult, type StepResults } from "@/storage/jobResults";
 import { truncateCodePoints } from "@/utils/text/codePoints";
-import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 
 /** The cut moves back to a line break by at most this many characters. */
 const MAX_CUT_SHIFT = 5_000;
@@ -47,9 +45,4 @@ export function getOrganizedLength(text: string): number {
     const maxLength = truncateCodePoints(text, LIMITS.organizedCharacters).length;
     const lineBreakIndex = text.lastIndexOf("\n", maxLength);
     return maxLength < text.length && maxLength - lineBreakIndex <= MAX_CUT_SHIFT ? lineBreakIndex : maxLength;
-}
-
-/** Returns the tokens that `texts` take up as the items of a list in a prompt. */
-export function countListTokens(texts: string[]): number {
-    return texts.reduce((tokenCount, text) => tokenCount + estimateTokenCount(text) + LIST_ITEM_TOKEN_COUNT, 0);
 }

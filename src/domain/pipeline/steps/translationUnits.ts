@@ -1,3 +1,4 @@
+import { splitTableCells } from "@/domain/reader/splitTableCells";
 import { normalizeText } from "@/domain/validateText";
 import type { Language } from "@/models/language";
 import { collapseWhitespace } from "@/utils/text/collapseWhitespace";
@@ -8,7 +9,6 @@ const UNIT_TOKEN_LIMIT = 400;
 const LANGUAGES_WITHOUT_SPACES: Language[] = ["ja", "zh-Hans", "zh-Hant"];
 
 const LETTER = /\p{L}/u;
-const TABLE_CELLS = /(?:\\\||[^|])+/g;
 const LEADING_BLOCK_SYNTAX = /^(?:```|#{1,6} |[-*•] |>| )+/;
 
 /** A range of the article's text that is translated on its own: a block, a part of a long block, or a table cell. */
@@ -18,11 +18,7 @@ type TranslationUnit = TextRange & { text: string; isTableCell: boolean };
 export function listTranslationUnits(text: string, length: number, languageTag: string): TranslationUnit[] {
     return parseBlocks(text)
         .filter((block) => block.start < length && block.kind !== "code")
-        .flatMap((block) =>
-            splitBlock({ ...block, text: block.text.slice(0, length - block.start) }, languageTag).map((range) =>
-                createUnit(block, range),
-            ),
-        )
+        .flatMap((block) => splitBlock({ ...block, text: block.text.slice(0, length - block.start) }, languageTag))
         .filter((unit) => LETTER.test(unit.text));
 }
 
@@ -48,21 +44,15 @@ export function applyTranslations(
     return pieces.join("") + text.slice(offset);
 }
 
-function splitBlock(block: TextBlock, languageTag: string): TextRange[] {
+function splitBlock(block: TextBlock, languageTag: string): TranslationUnit[] {
     if (block.kind === "tableRow") {
-        return [...block.text.matchAll(TABLE_CELLS)].map((match) => ({
-            start: match.index,
-            end: match.index + match[0].length,
-        }));
+        return splitTableCells(block).map((cell) => ({ ...cell, isTableCell: true }));
     }
-    return splitAtSentences(block.text, languageTag, UNIT_TOKEN_LIMIT);
-}
-
-function createUnit(block: TextBlock, range: TextRange): TranslationUnit {
-    const paddedText = block.text.slice(range.start, range.end);
-    const text = paddedText.trim();
-    const start = block.start + range.start + paddedText.indexOf(text);
-    return { text, start, end: start + text.length, isTableCell: block.kind === "tableRow" };
+    return splitAtSentences(block.text, languageTag, UNIT_TOKEN_LIMIT).map((range) => {
+        const text = block.text.slice(range.start, range.end).trimEnd();
+        const start = block.start + range.start;
+        return { text, start, end: start + text.length, isTableCell: false };
+    });
 }
 
 /** Removes the line breaks and the Markdown syntax with which model output would change the block structure. */
@@ -71,5 +61,5 @@ function formatTranslation(unit: TranslationUnit, translatedText: string): strin
     if (!LETTER.test(line)) {
         return unit.text;
     }
-    return unit.isTableCell ? line.replace(/\\?\|/g, "/") : line;
+    return unit.isTableCell ? line.replaceAll("|", "/") : line;
 }

@@ -10,6 +10,8 @@ export const ARTICLE_SCHEMA = `
         id TEXT PRIMARY KEY,
         updatedAt INTEGER NOT NULL,
         userUpdatedAt INTEGER NOT NULL,
+        contentUpdatedAt INTEGER NOT NULL,
+        contentUserUpdatedAt INTEGER NOT NULL,
         kind TEXT NOT NULL,
         title TEXT NOT NULL,
         originalTitle TEXT,

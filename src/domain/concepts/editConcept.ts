@@ -44,7 +44,7 @@ async function getTitleChanges(queryable: Queryable, concept: Concept, input: st
     if (owner) {
         const code = owner.hidden ? "conceptTitleHidden" : "conceptTitleTaken";
         throw new ConceptError(code, `title has the key of concept "${owner.id}"`, {
-            details: { conceptId: owner.id },
+            details: { conceptId: owner.id, title: owner.title },
         });
     }
     return { title, aliases: selectAliases(title, [concept.title, ...concept.aliases]) };

@@ -1,0 +1,73 @@
+import { saveTextArticle } from "@/domain/articles/saveTextArticle";
+import { loadConceptPage } from "@/domain/concepts/loadConceptPage";
+import type { ConceptPage } from "@/models/concept";
+import type { ConceptSummaryRequest, ProposedConcept } from "@/models/systemAI";
+import { listTopConcepts } from "@/storage/concepts";
+import { selectRecords } from "@/storage/records";
+import { createTestServices } from "@test/createTestServices";
+import { createFakeSystemAI, type FakeSystemAIOptions } from "@test/fakeSystemAI";
+import { startTestWorker } from "@test/startTestWorker";
+
+type TestProposal = Partial<ProposedConcept> & { title: string };
+
+/** Starts the worker over a fake model, with shorthands for feeding the wiki and reading its pages. */
+export async function startTestWiki(options: FakeSystemAIOptions = {}) {
+    const systemAI = createFakeSystemAI(options);
+    const { database, worker, availabilityMonitor } = await startTestWorker(createTestServices({ systemAI }));
+
+    /** Makes the model return `proposals`. By default a proposal selects the first sentence. */
+    function setProposals(proposals: TestProposal[]): void {
+        systemAI.tasks.extractConcepts = async () =>
+            proposals.map((proposal) => ({
+                englishTitle: proposal.title,
+                aliases: [],
+                relatedTitles: [],
+                sentenceIndexes: [0],
+                ...proposal,
+            }));
+    }
+
+    return {
+        database,
+        worker,
+        systemAI,
+        setProposals,
+        /** Saves and processes an article, and returns its ID. */
+        async addArticle(text: string, proposals?: TestProposal[]): Promise<string> {
+            if (proposals) {
+                setProposals(proposals);
+            }
+            const { articleId } = await saveTextArticle(database, text);
+            await worker.waitUntilIdle();
+            return articleId;
+        },
+        async loadPage(title: string): Promise<ConceptPage> {
+            const [concept] = await selectRecords(database, "concept", "WHERE title = ? AND mergedInto IS NULL", [
+                title,
+            ]);
+            const page = concept && (await loadConceptPage(database, concept.id));
+            if (!page) {
+                throw new Error(`No concept page has the title "${title}"`);
+            }
+            return page;
+        },
+        /** Returns the source count of each visible concept by title. */
+        async getSourceCounts(): Promise<Record<string, number>> {
+            const concepts = await listTopConcepts(database, 100);
+            return Object.fromEntries(concepts.map(({ title, sourceCount }) => [title, sourceCount]));
+        },
+        listRefreshRequests(): ConceptSummaryRequest[] {
+            const calls = systemAI.calls.filter(({ task }) => task === "summarizeConcept");
+            return calls.map(({ request }) => request as ConceptSummaryRequest);
+        },
+        async turnOffAI(): Promise<void> {
+            systemAI.setAvailability("notEnabled");
+            await availabilityMonitor.refreshAvailability();
+        },
+    };
+}
+
+/** Returns each point as it reads on the page, such as "Tides rise. [1,2]". */
+export function formatKeyPoints(page: ConceptPage): string[] {
+    return page.keyPoints.map(({ text, sourceNumbers }) => `${text} [${sourceNumbers}]`);
+}

@@ -111,7 +111,9 @@ export type ConceptListItem = ConceptWithSourceCount & {
     refreshJob: RefreshJob | null;
 };
 
+export type MergeTarget = Pick<Concept, "id" | "title">;
+
 export type MergeCandidate = ConceptWithSourceCount & { isLikelyDuplicate: boolean };
 
-/** For "conceptTitleTaken", `details.conceptId` identifies the concept that has the title. */
+/** For "conceptTitleTaken", `details` has the `conceptId` and the `title` of the other concept. */
 export class ConceptError extends CodedError<"conceptTitleTaken" | "conceptTitleHidden" | "conceptGone"> {}

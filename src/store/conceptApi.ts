@@ -6,6 +6,7 @@ import { mergeConcepts } from "@/domain/concepts/mergeConcepts";
 import { restoreConcept } from "@/domain/concepts/restoreConcept";
 import { retryConceptRefresh } from "@/domain/concepts/retryConceptRefresh";
 import { searchConcepts, type ConceptSearch } from "@/domain/concepts/searchConcepts";
+import type { ConceptListItem, ConceptPage } from "@/models/concept";
 import { countVisibleConcepts, listHiddenConcepts } from "@/storage/concepts";
 import { findJobByConceptId, prioritizeConceptRefresh } from "@/storage/jobs";
 import { baseApi, createQueryFn } from "@/store/baseApi";
@@ -16,7 +17,7 @@ const BULK_JOB_TAG = getEntityTag("job", "*");
 
 export const conceptApi = baseApi.injectEndpoints({
     endpoints: (build) => ({
-        listConcepts: build.query({
+        listConcepts: build.query<{ concepts: ConceptListItem[]; totalCount: number }, ConceptSearch>({
             queryFn: createQueryFn(async ({ database }, search: ConceptSearch) => ({
                 concepts: await searchConcepts(database, search),
                 totalCount: await countVisibleConcepts(database),
@@ -37,7 +38,7 @@ export const conceptApi = baseApi.injectEndpoints({
             ),
             providesTags: [getMembershipTag("concept")],
         }),
-        getConceptPage: build.query({
+        getConceptPage: build.query<ConceptPage | null, string>({
             queryFn: createQueryFn(({ database }, conceptId: string) => loadConceptPage(database, conceptId)),
             providesTags: (page, _error, conceptId) => [
                 // Any concept can enter the page: a linked one that is restored is not among `relatedConcepts` yet.

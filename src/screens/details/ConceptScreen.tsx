@@ -1,8 +1,38 @@
 import type { ReactNode } from "react";
 
+import { ConceptActionSheets } from "@/components/concept/ConceptActionSheets";
+import { ConceptPageView } from "@/components/concept/ConceptPageView";
+import { ConceptUnavailableState } from "@/components/concept/ConceptUnavailableState";
 import { StackScreen } from "@/components/layout/StackScreen";
+import { ConceptSkeleton } from "@/components/skeletons/ConceptSkeleton";
+import { LoadErrorState } from "@/components/ui/LoadErrorState";
+import { useSheet } from "@/hooks/useSheet";
+import type { RootScreenProps } from "@/models/navigation";
+import { useGetConceptPageQuery } from "@/store/conceptApi";
 
-/** The frame of the Concept route. */
-export function ConceptScreen(): ReactNode {
-    return <StackScreen>{null}</StackScreen>;
+/** A concept page. After a merge it shows the target. */
+export function ConceptScreen({ route }: RootScreenProps<"Concept">): ReactNode {
+    const { currentData: page, isError, refetch } = useGetConceptPageQuery(route.params.conceptId);
+    const menuSheet = useSheet();
+
+    if (page === undefined) {
+        return (
+            <StackScreen isTinted={!isError}>
+                {isError ? <LoadErrorState onRetry={refetch} /> : <ConceptSkeleton />}
+            </StackScreen>
+        );
+    }
+    if (page === null || page.hidden) {
+        return (
+            <StackScreen>
+                <ConceptUnavailableState hiddenConcept={page} />
+            </StackScreen>
+        );
+    }
+    return (
+        <>
+            <ConceptPageView key={page.id} page={page} onOpenMenu={menuSheet.openSheet} />
+            <ConceptActionSheets page={page} menuProps={menuSheet.sheetProps} />
+        </>
+    );
 }

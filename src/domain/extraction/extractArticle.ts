@@ -43,9 +43,12 @@ function selectArticleBlocks(page: Document): PageBlock[] {
     mergeSplitContainers(mainContainer);
     const options = { serializer: collectBlocks, keepClasses: true, charThreshold: READABILITY_RETRY_LENGTH };
     const blocks = new Readability(page, options).parse()?.content ?? [];
-    const selectedTexts = new Set(blocks.map((block) => block.text));
-    const mainProse = mainBlocks.filter(isProse);
-    const selectedMainProse = mainProse.filter((block) => selectedTexts.has(block.text));
-    const hasMissedArticle = getTotalWidth(selectedMainProse) < getTotalWidth(mainProse) * MIN_MAIN_CONTAINER_FRACTION;
-    return hasMissedArticle ? mainBlocks : blocks;
+    return hasMissedArticle(blocks, mainBlocks.filter(isProse)) ? mainBlocks : blocks;
+}
+
+function hasMissedArticle(selectedBlocks: PageBlock[], mainProse: PageBlock[]): boolean {
+    const selectedTexts = new Set(selectedBlocks.map((block) => block.text));
+    const sharedWidth = getTotalWidth(mainProse.filter((block) => selectedTexts.has(block.text)));
+    const mainWidth = getTotalWidth(mainProse);
+    return sharedWidth < mainWidth * MIN_MAIN_CONTAINER_FRACTION && mainWidth > getTotalWidth(selectedBlocks) / 2;
 }

@@ -3,7 +3,7 @@ import { collapseWhitespace } from "@/utils/text/collapseWhitespace";
 import { getDisplayWidth } from "@/utils/text/getDisplayWidth";
 
 /** Elements whose text counts for their parent. */
-const TEXT_TAGS = new Set("p span b strong i em u small mark code pre blockquote".split(" "));
+const TEXT_TAGS = new Set("p span b strong i em u small mark code pre blockquote h1 h2 h3 h4 h5 h6".split(" "));
 const PERIPHERAL_TAGS = new Set(["aside", "footer", "dialog", "figcaption", "noscript"]);
 const HIDDEN_STYLE = /display:\s*none/;
 const MIN_PROSE_WIDTH = 40;

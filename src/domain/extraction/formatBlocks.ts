@@ -1,18 +1,11 @@
 import type { PageBlock } from "@/domain/extraction/pageBlock";
+import { joinBlocks } from "@/utils/text/joinBlocks";
 
 const CODE_FENCE = "```";
 
 /** Writes blocks in the article text format that `parseBlocks` reads. */
 export function formatBlocks(blocks: PageBlock[]): string {
-    return blocks.map((block, index) => getSeparator(blocks[index - 1], block) + formatBlock(block)).join("");
-}
-
-function getSeparator(previousBlock: PageBlock | undefined, block: PageBlock): string {
-    if (!previousBlock) {
-        return "";
-    }
-    const isSameGroup = previousBlock.kind === block.kind && (block.kind === "listItem" || block.kind === "tableRow");
-    return isSameGroup ? "\n" : "\n\n";
+    return joinBlocks(blocks, formatBlock);
 }
 
 function formatBlock({ kind, prefix, text }: PageBlock): string {

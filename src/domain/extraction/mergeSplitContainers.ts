@@ -5,30 +5,41 @@ const BOUNDARY_TAGS = new Set(["article", "main", "body", "li", "td"]);
 const MIN_SECTION_LENGTH = 60;
 
 /**
- * Gives the sections of an article one parent when each has its own copy of the wrappers around `mainContainer`.
- * Readability selects one element and its siblings, so it would return a single section.
+ * Removes the wrappers that split an article into sections or single paragraphs. Readability selects one element and
+ * its siblings, so it would return a single section, and it drops a wrapped paragraph that has a long link.
  */
 export function mergeSplitContainers(mainContainer: Element): void {
+    const paragraphWrappers = [...mainContainer.children].filter(isParagraphWrapper);
+    for (const wrapper of [...paragraphWrappers, ...findSectionWrappers(mainContainer)]) {
+        while (wrapper.firstChild) {
+            wrapper.before(wrapper.firstChild);
+        }
+        wrapper.remove();
+    }
+}
+
+function isParagraphWrapper(element: Element): boolean {
+    const hasOneParagraph = element.childElementCount === 1 && element.firstElementChild?.localName === "p";
+    return element.localName === "div" && hasOneParagraph && !element.matches("[style], [hidden], [aria-hidden]");
+}
+
+/** Returns the wrappers of every section that has its own copy of the wrappers around `mainContainer`. */
+function findSectionWrappers(mainContainer: Element): Element[] {
     if (!mainContainer.getAttribute("class")) {
-        return;
+        return [];
     }
     const signatures: string[] = [];
-    let wrappers: Element[] = [];
+    let sectionWrappers: Element[] = [];
     let wrapper = mainContainer;
     while (signatures.length < MAX_WRAPPER_DEPTH && wrapper.parentElement && !BOUNDARY_TAGS.has(wrapper.localName)) {
         signatures.unshift(getSignature(wrapper));
         const sections = [...wrapper.parentElement.children].map((sibling) => findWrappers(sibling, signatures));
-        if (sections.filter((sectionWrappers) => sectionWrappers.length > 0).length > 1) {
-            wrappers = sections.flat();
+        if (sections.filter((wrappers) => wrappers.length > 0).length > 1) {
+            sectionWrappers = sections.flat();
         }
         wrapper = wrapper.parentElement;
     }
-    for (const element of wrappers) {
-        while (element.firstChild) {
-            element.before(element.firstChild);
-        }
-        element.remove();
-    }
+    return sectionWrappers;
 }
 
 /** Returns `element` and its descendants along each path that matches `signatures` and ends in text. */

@@ -1,0 +1,52 @@
+import { findCsvHeader } from "@/domain/linkImport/findCsvHeader";
+import { readBookmarkRows } from "@/domain/linkImport/readBookmarkRows";
+import { readCsvRows } from "@/domain/linkImport/readCsvRows";
+import { readUrlListRows } from "@/domain/linkImport/readUrlListRows";
+import type { RowSink } from "@/domain/linkImport/rowSink";
+import { InputError } from "@/models/errors";
+import type { FileStore } from "@/models/fileStore";
+import { LIMITS } from "@/models/limits";
+import { LinkImportError } from "@/models/linkImport";
+import { concatenateBytes } from "@/utils/bytes/concatenateBytes";
+import { decodeText } from "@/utils/bytes/decodeText";
+
+const FILE_CHUNK_BYTES = 1024 * 1024;
+const FORMAT_SAMPLE_LENGTH = 1024;
+const HTML_START = /^\s*<(?:!|[a-z][a-z\d]*[\s>])/i;
+/** A ZIP archive or another binary file. Its bytes can contain fragments of links. */
+const BINARY_CONTENT = /[\u0000-\u0008]|^%PDF-/;
+
+/** Recognizes the format of the file at `uri` by its content, and passes its rows to `addRows`. */
+export async function readLinkRows(files: FileStore, uri: string, addRows: RowSink): Promise<void> {
+    const text = decodeText(await readFileBytes(files, uri)).replace(/\r\n?/g, "\n");
+    const sample = text.slice(0, FORMAT_SAMPLE_LENGTH);
+    if (BINARY_CONTENT.test(sample)) {
+        throw new LinkImportError("importWithoutLinks", "The file at uri is not a text file");
+    }
+    if (HTML_START.test(sample)) {
+        return readBookmarkRows(text, addRows);
+    }
+    const header = findCsvHeader(text);
+    return header ? readCsvRows(text, header, addRows) : readUrlListRows(text, addRows);
+}
+
+async function readFileBytes(files: FileStore, uri: string): Promise<Uint8Array> {
+    const reader = await files.openReader(uri);
+    try {
+        const limit = LIMITS.importFileBytes;
+        if (reader.byteCount > limit) {
+            throw new InputError("fileTooLarge", `The file has ${reader.byteCount} bytes, the limit is ${limit}`, {
+                details: { limit },
+            });
+        }
+        const chunks: Uint8Array[] = [];
+        let chunk = await reader.readChunk(FILE_CHUNK_BYTES);
+        while (chunk.length > 0) {
+            chunks.push(chunk);
+            chunk = await reader.readChunk(FILE_CHUNK_BYTES);
+        }
+        return concatenateBytes(chunks);
+    } finally {
+        await reader.closeFile();
+    }
+}

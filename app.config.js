@@ -74,8 +74,12 @@ module.exports = {
         package: BUNDLE_ID,
         allowBackup: false,
         adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
-        // The system pickers need no storage permission.
-        blockedPermissions: ["android.permission.READ_EXTERNAL_STORAGE", "android.permission.WRITE_EXTERNAL_STORAGE"],
+        // Expo's template declares these, but the system pickers need no storage permission.
+        blockedPermissions: [
+            "android.permission.READ_EXTERNAL_STORAGE",
+            "android.permission.WRITE_EXTERNAL_STORAGE",
+            "android.permission.SYSTEM_ALERT_WINDOW",
+        ],
     },
     plugins: [
         // A plugin's changes to a native file are applied after those of the plugins that follow it.

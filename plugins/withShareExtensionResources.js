@@ -8,12 +8,14 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../targets/share/Generated");
 const HEADLINE_FONT_PATH = path.join(__dirname, "../assets/fonts/Newsreader-Medium.ttf");
 
 function getExtensionMessages(language) {
-    const [common, errors, share, tags] = ["common", "errors", "share", "tags"].map((namespace) =>
+    const [add, common, errors, share, tags] = ["add", "common", "errors", "share", "tags"].map((namespace) =>
         require(`../src/i18n/locales/${language}/${namespace}.json`),
     );
     return {
         ...share.sheet,
-        ...common.kinds,
+        pdfTitle: add.pdf.datedTitle,
+        photoTitle: add.photo.datedTitle,
+        audioTitle: add.audio.datedTitle,
         saved: common.saved,
         done: common.done,
         close: common.close,
@@ -28,6 +30,13 @@ function getExtensionMessages(language) {
     };
 }
 
+function rejectUndefined(key, value) {
+    if (value === undefined) {
+        throw new Error(`The share extension's resource "${key}" refers to a message that does not exist`);
+    }
+    return value;
+}
+
 function writeResources(languages) {
     const resources = {
         colors: tsx.require("../src/styles/colors.ts", __filename).COLORS,
@@ -35,7 +44,7 @@ function writeResources(languages) {
         messages: Object.fromEntries(languages.map((language) => [language, getExtensionMessages(language)])),
     };
     mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-    writeFileSync(path.join(OUTPUT_DIRECTORY, "Resources.json"), JSON.stringify(resources, null, 2));
+    writeFileSync(path.join(OUTPUT_DIRECTORY, "Resources.json"), JSON.stringify(resources, rejectUndefined, 2));
     copyFileSync(HEADLINE_FONT_PATH, path.join(OUTPUT_DIRECTORY, path.basename(HEADLINE_FONT_PATH)));
 }
 

@@ -1,5 +1,5 @@
-import type { InboxImporter } from "@/domain/sharing/startInboxImporter";
 import type { Worker } from "@/domain/pipeline/startWorker";
+import type { InboxImporter } from "@/domain/sharing/startInboxImporter";
 import type { Services } from "@/models/services";
 
 export interface BackgroundController {
@@ -16,11 +16,15 @@ type Dependencies = {
 
 /** Lets the app's one worker run in the foreground, and in the background only while the system grants time. */
 export function startBackgroundController({ services, worker, inboxImporter }: Dependencies): BackgroundController {
+    function suspendAtCheckpoint(): void {
+        services.requestBackgroundTime(worker.suspendWorker()).catch(console.error);
+    }
+
     const stopController = services.isForeground.subscribe((isForeground) => {
         if (isForeground) {
             worker.resumeWorker();
         } else {
-            services.requestBackgroundTime(worker.suspendWorker()).catch(console.error);
+            suspendAtCheckpoint();
         }
     });
 
@@ -32,7 +36,8 @@ export function startBackgroundController({ services, worker, inboxImporter }: D
             await Promise.race([worker.waitUntilIdle(), expiration]);
         }
         if (!services.isForeground.getValue()) {
-            await worker.suspendWorker();
+            // The run does not wait for the checkpoint, which can be minutes away during a transcription.
+            suspendAtCheckpoint();
         }
     }
 

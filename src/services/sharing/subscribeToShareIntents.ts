@@ -6,6 +6,7 @@ import { z } from "zod";
 import type { SharedItem } from "@/models/shareInbox";
 import { deleteCachedFile } from "@/services/files/fileOperations";
 import type { Unsubscribe } from "@/utils/async/createObservableValue";
+import { convertFileNameToTitle } from "@/utils/text/convertFileNameToTitle";
 
 // The library's own parser is not used: it prefers a file's path, which scoped storage can make unreadable, to its URI.
 const shareIntentSchema = z.object({
@@ -59,7 +60,7 @@ function readSharedFile({ contentUri, filePath, fileName, mimeType }: z.infer<ty
         // The library's own copy in the cache directory would outlive the article.
         deleteCachedFile(Paths.join("file:///", filePath));
     }
-    const title = fileName ?? undefined;
+    const title = convertFileNameToTitle(fileName ?? "");
     const kind = FILE_KINDS.find(({ mimeTypePrefix }) => mimeType?.startsWith(mimeTypePrefix))?.kind;
     return kind ? { kind, fileUri: contentUri, title } : { kind: "unsupported", title };
 }

@@ -1,0 +1,13 @@
+import { mkdtempSync, realpathSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+/** Calls `operation` with an empty directory, which is deleted afterwards. */
+export function withTemporaryDirectory(operation: (directory: string) => void): void {
+    const directory = realpathSync(mkdtempSync(path.join(tmpdir(), "tidefolio-")));
+    try {
+        operation(directory);
+    } finally {
+        rmSync(directory, { recursive: true, force: true });
+    }
+}

@@ -35,6 +35,9 @@ export function createMemoryFileStore(): MemoryFileStore {
         async deleteFile(fileRef) {
             bytesByUri.delete(STORE_URI_PREFIX + fileRef);
         },
+        async deleteTemporaryFile(uri: string) {
+            bytesByUri.delete(uri);
+        },
         async shareFile(uri) {
             sharedUris.push(uri);
         },

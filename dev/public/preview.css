@@ -1,0 +1,60 @@
+html,
+body,
+#root {
+    height: 100%;
+    margin: 0;
+}
+
+body {
+    overflow: hidden;
+    color-scheme: light dark;
+    background: light-dark(#e9e3d5, #0a0d11);
+}
+
+#root {
+    display: flex;
+}
+
+#build-notice {
+    margin: auto;
+    padding: 40px;
+    text-align: center;
+    font:
+        18px Georgia,
+        serif;
+    color: light-dark(#474f5e, #c2bfb6);
+}
+
+/* A phone has no focus ring in a text field, and its scroll bars take no width. */
+input:focus,
+textarea:focus {
+    outline: none;
+}
+
+* {
+    scrollbar-width: none;
+}
+
+/*
+ * react-native-web appends each modal to the body, so modals get the same box as the app. The transform makes that
+ * box the containing block of fixed descendants, which keeps sheets and toasts inside it.
+ */
+@media (min-width: 560px) {
+    #app-frame,
+    body > div:not(#root):has([aria-modal]) {
+        position: fixed;
+        inset: 0;
+        width: 390px;
+        height: min(844px, 100vh - 32px);
+        margin: auto;
+        overflow: clip;
+        border-radius: 24px;
+        transform: translateX(0);
+    }
+
+    #app-frame {
+        box-shadow:
+            0 0 0 1px light-dark(#1c243020, #2c3440),
+            0 18px 50px #12161c30;
+    }
+}

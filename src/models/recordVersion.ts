@@ -7,6 +7,10 @@ import { computeChecksum } from "@/utils/text/computeChecksum";
 /** Version of the record format in iCloud and in backup files. Increment it with any change to a record schema. */
 export const RECORD_FORMAT_VERSION = 1;
 
+/** Limits of the records that are read, merged or sent at once. A single larger record is a batch of its own. */
+export const BATCH_RECORD_LIMIT = 200;
+export const BATCH_BYTE_LIMIT = 1_500_000;
+
 export type LiveVersion = {
     [Type in RecordType]: { type: Type; deleted: false; record: RecordByType[Type] };
 }[RecordType];
@@ -31,7 +35,11 @@ export const TRANSFER_ORDER: VersionKind[] = [
 
 const TIMESTAMP_DIGIT_COUNT = 16;
 
-const envelopeSchema = z.object({ type: z.enum(RECORD_TYPES), deleted: z.boolean(), record: z.unknown() });
+const envelopeSchema = z.object({
+    type: z.enum(RECORD_TYPES),
+    deleted: z.boolean().default(false),
+    record: z.unknown(),
+});
 
 /** Returns true when both describe live records, or both tombstones, of the same type. */
 export function isSameKind(first: VersionKind, second: VersionKind): boolean {

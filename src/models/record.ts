@@ -30,3 +30,9 @@ export type ChangeOrigin = "user" | "system";
 export function getJoinRecordId(firstId: string, secondId: string): string {
     return `${firstId}_${secondId}`;
 }
+
+/** Returns the two keys of a join record's ID, which is all that its tombstone keeps of them. */
+export function splitJoinRecordId(id: string): [firstId: string, secondId: string] {
+    const [firstId = "", secondId = ""] = id.split("_");
+    return [firstId, secondId];
+}

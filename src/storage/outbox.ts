@@ -3,7 +3,7 @@ import { isSameKind, TRANSFER_ORDER, type VersionKind } from "@/models/recordVer
 import type { Queryable, Transaction } from "@/storage/database";
 import { getTableName } from "@/storage/recordRows";
 
-export type OutboxEntry = { sequence: number; recordType: RecordType; recordId: string };
+export type OutboxEntry = { sequence: number; recordType: RecordType; recordId: string; deleted: boolean };
 
 const INSERT_ENTRIES = "INSERT OR REPLACE INTO outbox (recordType, transferIndex, recordId)";
 
@@ -29,17 +29,24 @@ export async function addAllOutboxEntries(transaction: Transaction): Promise<voi
 }
 
 /** Returns the first `limit` entries in `TRANSFER_ORDER`. */
-export function listOutboxEntries(queryable: Queryable, limit: number): Promise<OutboxEntry[]> {
-    return queryable.selectRows(
-        "SELECT sequence, recordType, recordId FROM outbox ORDER BY transferIndex, sequence LIMIT ?",
+export async function listOutboxEntries(queryable: Queryable, limit: number): Promise<OutboxEntry[]> {
+    const rows = await queryable.selectRows<Omit<OutboxEntry, "deleted"> & { transferIndex: number }>(
+        "SELECT * FROM outbox ORDER BY transferIndex, sequence LIMIT ?",
         [limit],
     );
+    return rows.map(({ transferIndex, ...entry }) => ({
+        ...entry,
+        deleted: TRANSFER_ORDER[transferIndex]?.deleted === true,
+    }));
 }
 
-/** Returns true when the record has a change that is not yet pushed. */
-export async function hasOutboxEntry(queryable: Queryable, type: RecordType, recordId: string): Promise<boolean> {
-    const sql = "SELECT 1 FROM outbox WHERE recordType = ? AND recordId = ?";
-    return (await queryable.selectFirstRow(sql, [type, recordId])) !== null;
+/** Returns those of `recordIds` that have a change that is not yet pushed. */
+export async function listUnpushedIds(queryable: Queryable, type: RecordType, recordIds: string[]): Promise<string[]> {
+    const rows = await queryable.selectRows<{ recordId: string }>(
+        "SELECT recordId FROM outbox WHERE recordType = ? AND recordId IN (SELECT value FROM json_each(?))",
+        [type, JSON.stringify(recordIds)],
+    );
+    return rows.map((row) => row.recordId);
 }
 
 /** Removes entries after their push. A record that changed meanwhile keeps its newer entry. */

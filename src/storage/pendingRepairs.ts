@@ -1,15 +1,16 @@
 import type { Queryable, Transaction } from "@/storage/database";
 
-/** In execution order. Equal concepts merge before duplicate articles do, which would leave one without sources. */
+/** In execution order. The search index is last, because it takes longest. */
 export const REPAIR_KINDS = [
-    "searchIndex",
     "deletedArticle",
-    "chatThread",
+    "deletedThread",
     "tag",
     "concept",
-    "excerpts",
+    "orphanedSources",
     "duplicateArticle",
     "lostSources",
+    "conceptRefresh",
+    "searchIndex",
 ] as const;
 
 export type RepairKind = (typeof REPAIR_KINDS)[number];
@@ -24,10 +25,24 @@ export async function addPendingRepairs(transaction: Transaction, repairs: Pendi
     );
 }
 
-/** Returns the number of pending repairs of each kind that has any. */
-export async function countPendingRepairs(queryable: Queryable): Promise<Map<RepairKind, number>> {
+/** Adds a repair for each concept that has one of `articleIds` as a source. */
+export async function addConceptRepairsForArticles(transaction: Transaction, articleIds: string[]): Promise<void> {
+    await transaction.runStatement(
+        `INSERT OR IGNORE INTO pendingRepairs
+         SELECT 'concept', conceptId FROM conceptSources WHERE articleId IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(articleIds)],
+    );
+}
+
+/** Returns the number of pending repairs of each of `kinds` that has any. */
+export async function countPendingRepairs(
+    queryable: Queryable,
+    kinds: readonly RepairKind[],
+): Promise<Map<RepairKind, number>> {
     const rows = await queryable.selectRows<{ kind: RepairKind; repairCount: number }>(
-        "SELECT kind, COUNT(*) AS repairCount FROM pendingRepairs GROUP BY kind",
+        `SELECT kind, COUNT(*) AS repairCount FROM pendingRepairs
+         WHERE kind IN (SELECT value FROM json_each(?)) GROUP BY kind`,
+        [JSON.stringify(kinds)],
     );
     return new Map(rows.map((row) => [row.kind, row.repairCount]));
 }

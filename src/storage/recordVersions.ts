@@ -1,6 +1,6 @@
 import type { Tombstone } from "@/models/record";
 import type { RecordType } from "@/models/recordTypes";
-import type { LiveVersion, RecordVersion } from "@/models/recordVersion";
+import { BATCH_BYTE_LIMIT, BATCH_RECORD_LIMIT, type LiveVersion, type RecordVersion } from "@/models/recordVersion";
 import type { Queryable, Transaction } from "@/storage/database";
 import { encodeFieldValue, getFieldNames, getTableName } from "@/storage/recordRows";
 import { selectRecords } from "@/storage/records";
@@ -8,12 +8,6 @@ import { listTombstones, removeTombstones, saveTombstones } from "@/storage/tomb
 
 // Sync and backup read and write whole versions in batches. Unlike records.ts, these functions stamp nothing, write
 // no outbox entry and report no change.
-
-/** The most records that are read, merged or pushed at once. */
-export const BATCH_RECORD_LIMIT = 200;
-
-/** A batch ends with the record that takes its text above this size. */
-export const BATCH_BYTE_LIMIT = 1_500_000;
 
 const ID_IN_LIST = "id IN (SELECT value FROM json_each(?))";
 
@@ -58,7 +52,7 @@ export async function countRecords(queryable: Queryable, type: RecordType): Prom
 export async function listRecordBatch(
     queryable: Queryable,
     type: RecordType,
-    previousId: string,
+    previousId = "",
 ): Promise<LiveVersion["record"][]> {
     const clauses = "WHERE id > ? ORDER BY id LIMIT ?";
     const rows = await queryable.selectRows<{ id: string }>(`SELECT id FROM ${getTableName(type)} ${clauses}`, [
@@ -80,8 +74,7 @@ export async function getBatchLength(queryable: Queryable, recordIds: string[]):
          FROM json_each(?) LEFT JOIN articles ON articles.id = value ORDER BY key`,
         [JSON.stringify(recordIds)],
     );
-    const lastIndex = rows.findIndex((row) => row.byteCount > BATCH_BYTE_LIMIT);
-    return lastIndex === -1 ? rows.length : lastIndex + 1;
+    return rows.filter((row, index) => index === 0 || row.byteCount <= BATCH_BYTE_LIMIT).length;
 }
 
 async function upsertRecords(

@@ -132,7 +132,7 @@ function stampFields(type: RecordType, fields: object, timestamps: Timestamps): 
     return {
         ...fields,
         ...timestamps,
-        ...(getFieldNames(type).includes("contentUpdatedAt") && getContentTimestamps(fields, timestamps)),
+        ...(type === "article" && getContentTimestamps(fields, timestamps)),
     };
 }
 

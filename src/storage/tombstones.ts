@@ -26,6 +26,25 @@ export function listTombstonesMergedInto(queryable: Queryable, targetIds: string
     );
 }
 
+/** Follows a chain of merges. Returns null when it ends in a deletion. The target may not have been pulled yet. */
+export async function findMergeTargetId(
+    queryable: Queryable,
+    type: RecordType,
+    { id, mergedInto }: Tombstone,
+): Promise<string | null> {
+    const visitedIds = new Set([id]);
+    let targetId = mergedInto;
+    while (targetId !== null && !visitedIds.has(targetId)) {
+        visitedIds.add(targetId);
+        const tombstone = await findTombstone(queryable, type, targetId);
+        if (!tombstone) {
+            return targetId;
+        }
+        targetId = tombstone.mergedInto;
+    }
+    return null;
+}
+
 /** Records the deletion of records. */
 export async function saveTombstones(
     transaction: Transaction,

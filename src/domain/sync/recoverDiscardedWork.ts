@@ -1,0 +1,69 @@
+import { listCitedArticleIds } from "@/domain/concepts/conceptContent";
+import type { MergeOutcome } from "@/domain/sync/listRepairs";
+import type { Concept } from "@/models/concept";
+import type { Tag } from "@/models/tag";
+import { listRemovedArticleIds } from "@/storage/conceptTombstones";
+import type { Transaction } from "@/storage/database";
+import { addPendingRepairs } from "@/storage/pendingRepairs";
+import { findRecord, updateRecord } from "@/storage/records";
+
+/**
+ * Redoes the background work on concepts and tags that lost a conflict, on top of the version that won.
+ * `unpushedIds` are the records that had a local change when their version was pulled.
+ */
+export async function recoverDiscardedWork(
+    transaction: Transaction,
+    outcomes: MergeOutcome[],
+    unpushedIds: string[],
+): Promise<void> {
+    for (const { local, incoming, merged } of outcomes) {
+        if (!local || merged.deleted) {
+            continue;
+        }
+        const mayBeConcurrent =
+            unpushedIds.includes(merged.record.id) || local.record.userUpdatedAt !== incoming.record.userUpdatedAt;
+        const discardedVersions = mayBeConcurrent ? [local, incoming].filter((version) => version !== merged) : [];
+        for (const discarded of discardedVersions.filter((version) => !version.deleted)) {
+            if (merged.type === "concept" && discarded.type === "concept") {
+                await recoverKeyPoints(transaction, merged.record, discarded.record);
+                await recoverAutomaticMerge(transaction, "concept", merged.record, discarded.record);
+            } else if (merged.type === "tag" && discarded.type === "tag") {
+                await recoverAutomaticMerge(transaction, "tag", merged.record, discarded.record);
+            }
+        }
+    }
+}
+
+/** Requests a refresh when the discarded page cited a current source that the kept page was not generated from. */
+async function recoverKeyPoints(transaction: Transaction, kept: Concept, discarded: Concept): Promise<void> {
+    const coveredIds = new Set([...listCitedArticleIds(kept.keyPoints), ...kept.summaryArticleIds]);
+    const uncoveredIds = listCitedArticleIds(discarded.keyPoints).filter((articleId) => !coveredIds.has(articleId));
+    if (uncoveredIds.length === 0) {
+        return;
+    }
+    const removedIds = await listRemovedArticleIds(transaction, kept.id, uncoveredIds);
+    if (removedIds.length < uncoveredIds.length) {
+        await addPendingRepairs(transaction, [{ kind: "conceptRefresh", recordId: kept.id }]);
+    }
+}
+
+/**
+ * One device merged a record into another of the same name, and moved its articles there, while the user edited it on
+ * a second device. Merging in the opposite direction keeps both the edit and the articles.
+ */
+async function recoverAutomaticMerge(
+    transaction: Transaction,
+    type: "concept" | "tag",
+    kept: Concept | Tag,
+    discarded: Concept | Tag,
+): Promise<void> {
+    const lostToUserEdit = discarded.userUpdatedAt < Math.min(discarded.updatedAt, kept.userUpdatedAt);
+    if (discarded.mergedInto === null || kept.mergedInto !== null || !lostToUserEdit) {
+        return;
+    }
+    const target = await findRecord(transaction, type, discarded.mergedInto);
+    if (target?.mergedInto === null && target.userUpdatedAt === 0) {
+        await updateRecord(transaction, type, target.id, { mergedInto: kept.id }, "system");
+        await addPendingRepairs(transaction, [{ kind: type, recordId: target.id }]);
+    }
+}

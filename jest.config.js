@@ -34,6 +34,8 @@ const baseProject = {
         "\\.css$": "<rootDir>/test/setup/emptyModule.js",
         "^@/(.*)$": "<rootDir>/src/$1",
         "^@(assets|modules|dev|test)/(.*)$": "<rootDir>/$1/$2",
+        // Metro follows this entry's "react-native" field. Jest would take the CommonJS build, which has no worklets.
+        "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
     },
     transformIgnorePatterns: [
         nodeModulesPattern.replace(".pnpm", ES_MODULE_PACKAGES.join("|")),

@@ -44,6 +44,7 @@ const VARIANTS = {
     bodyStrong: { style: { fontSize: 16, lineHeight: 22, fontWeight: "600" } },
     callout: { style: { fontSize: 15, lineHeight: 21 } },
     calloutStrong: { style: { fontSize: 15, lineHeight: 21, fontWeight: "600" } },
+    chipLabel: { style: { fontSize: 14, lineHeight: 19, fontWeight: "500" } },
     metadata: { style: { fontSize: 13, lineHeight: 18 } },
     metadataStrong: { style: { fontSize: 13, lineHeight: 18, fontWeight: "600" } },
     sectionLabel: {

@@ -29,10 +29,10 @@ export function Chip({ label, onPress, accessibilityLabel, icon, trailingIcon, i
             className="min-h-11 min-w-11 max-w-full justify-center py-1"
         >
             <View
-                className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${colorClasses}`}
+                className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-[13px] ${colorClasses}`}
             >
                 {icon && <Icon name={icon} size={15} color={color} />}
-                <AppText variant="callout" color={color} numberOfLines={1} className="shrink">
+                <AppText variant="chipLabel" color={color} numberOfLines={1} className="shrink">
                     {label}
                 </AppText>
                 {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

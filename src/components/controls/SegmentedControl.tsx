@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string>({
                             className={`grow justify-center rounded-[9px] border px-2 py-1 ${isSelected ? "border-border bg-surface" : "border-surface-muted bg-surface-muted"}`}
                         >
                             <AppText
-                                variant="callout"
+                                variant="chipLabel"
                                 color={isSelected ? "foreground" : "foreground-secondary"}
                                 className="text-center"
                             >

@@ -90,3 +90,8 @@ export type AnswerActivity = {
 
 /** The latest answer run of each thread since launch, by thread ID. A stopped run is absent. */
 export type ChatActivity = Record<string, AnswerActivity | undefined>;
+
+/** Returns true while an answer can be stopped. */
+export function isAnswerRunning(activity: AnswerActivity | undefined): boolean {
+    return activity?.stage === "retrieving" || activity?.stage === "generating";
+}

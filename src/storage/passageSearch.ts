@@ -4,8 +4,9 @@ import { PASSAGE_ID_STRIDE } from "@/storage/passages";
 
 const TITLE_WEIGHT = 2;
 const BODY_WEIGHT = 1;
-/** A passage gains this share of the best score of its article, because an answer often continues in another passage. */
-const ARTICLE_SCORE_WEIGHT = 0.5;
+
+/** `tokens` holds the title and body tokens, separated by spaces. */
+export type RankedPassage = { id: number; articleNumber: number; score: number; tokens: string };
 
 export type MatchingPassage = { id: number; isTranslation: 0 | 1 };
 
@@ -32,35 +33,33 @@ export async function listMatchingArticleIds(
     return rows.map((row) => row.articleId);
 }
 
-/** Returns the passages of one article that `matchExpression` matches, in text order. */
+/**
+ * Returns the passages of one article whose own tokens match `globPattern`, in text order. It scans the stored
+ * tokens, because a prefix query reads the entries of the whole library even for one article.
+ */
 export function listMatchingPassages(
     queryable: Queryable,
     titlePassageId: number,
-    matchExpression: string,
+    globPattern: string,
 ): Promise<MatchingPassage[]> {
-    // A driver can bind a number as REAL, and FTS5 seeks only to an INTEGER rowid.
     return queryable.selectRows(
-        `SELECT id, isTranslation FROM passageIndex CROSS JOIN passages ON id = passageIndex.rowid
-         WHERE passageIndex MATCH ? AND passageIndex.rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)
-         ORDER BY passageIndex.rowid`,
-        [matchExpression, titlePassageId, titlePassageId + PASSAGE_ID_STRIDE - 1],
+        `SELECT id, isTranslation FROM passages CROSS JOIN passageIndex ON passageIndex.rowid = id
+         WHERE id >= ? AND id < ? AND ' ' || iif(id % ${PASSAGE_ID_STRIDE} = 0, title, body) || ' ' GLOB ?
+         ORDER BY id`,
+        [titlePassageId, titlePassageId + PASSAGE_ID_STRIDE, globPattern],
     );
 }
 
-/** Returns the text passages with the best BM25 scores, best first. `tokens` holds the title and body tokens. */
-export function rankPassages(
-    queryable: Queryable,
-    matchExpression: string,
-    limit: number,
-): Promise<{ id: number; tokens: string }[]> {
+/** Returns the text passages with the best BM25 scores, best first. */
+export function rankPassages(queryable: Queryable, matchExpression: string, limit: number): Promise<RankedPassage[]> {
     return queryable.selectRows(
-        `SELECT id, title || ' ' || body AS tokens
+        `SELECT id, id / ${PASSAGE_ID_STRIDE} AS articleNumber, score, title || ' ' || body AS tokens
          FROM (
              SELECT rowid AS id, -bm25(passageIndex, ${TITLE_WEIGHT}, ${BODY_WEIGHT}) AS score FROM passageIndex
              WHERE passageIndex MATCH ? AND rowid % ${PASSAGE_ID_STRIDE} <> 0
              ORDER BY score DESC LIMIT ?
          ) CROSS JOIN passageIndex ON passageIndex.rowid = id
-         ORDER BY score + ${ARTICLE_SCORE_WEIGHT} * max(score) OVER (PARTITION BY id / ${PASSAGE_ID_STRIDE}) DESC, id`,
+         ORDER BY score DESC, id`,
         [matchExpression, limit],
     );
 }

@@ -34,3 +34,8 @@ export function listSources(citations: ChatCitation[]): ChatCitation[] {
         .filter((citation) => citation === citations.find(({ articleId }) => articleId === citation.articleId))
         .sort((first, second) => first.citationNumber - second.citationNumber);
 }
+
+/** Citation numbers go before a final period, but after any other punctuation. */
+export function splitFinalPeriod(text: string): { body: string; period: string } {
+    return /[^.]\.$/.test(text) ? { body: text.slice(0, -1), period: "." } : { body: text, period: "" };
+}

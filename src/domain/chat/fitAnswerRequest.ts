@@ -1,6 +1,5 @@
+import { countListTokens } from "@/domain/ai/countListTokens";
 import type { AnswerRequest } from "@/models/systemAI";
-import { LIST_ITEM_TOKEN_COUNT } from "@/models/tokenBudgets";
-import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 
 const MESSAGES_PER_TURN = 2;
 
@@ -18,10 +17,9 @@ export function fitAnswerRequest(request: AnswerRequest, tokenLimit: number): An
 
 /** Estimates the tokens of the variable content of `request`. */
 export function countRequestTokens({ question, recentTurns, excerpts }: AnswerRequest): number {
-    const items = [
+    return countListTokens([
         question,
         ...recentTurns.map((turn) => turn.text),
         ...excerpts.flatMap(({ articleTitle, text, corrections }) => [articleTitle, text, ...corrections]),
-    ];
-    return items.reduce((sum, item) => sum + estimateTokenCount(item) + LIST_ITEM_TOKEN_COUNT, 0);
+    ]);
 }

@@ -1,27 +1,34 @@
+import { findSupportingText } from "@/domain/chat/findSupportingText";
 import type { Excerpt, MessageContent } from "@/models/chat";
 import type { AnswerSegment } from "@/models/systemAI";
 
-/** Creates one citation for each cited excerpt. Numbers are per article, in order of first use. */
+/** Creates a citation for each excerpt that each segment cites. Numbers are per article, in order of first use. */
 export function numberCitations(
     segments: AnswerSegment[],
     excerpts: Excerpt[],
 ): Pick<MessageContent, "segments" | "citations"> {
-    function listCitedExcerpts({ excerptIndexes }: AnswerSegment): Excerpt[] {
-        return [...new Set(excerptIndexes)].flatMap((excerptIndex) => excerpts[excerptIndex] ?? []);
-    }
-
-    const citedExcerpts = [...new Set(segments.flatMap(listCitedExcerpts))];
-    const articleIds = [...new Set(citedExcerpts.map((excerpt) => excerpt.articleId))];
+    const references = segments.flatMap(({ text, excerptIndexes }, segmentIndex) =>
+        [...new Set(excerptIndexes)]
+            .flatMap((excerptIndex) => excerpts[excerptIndex] ?? [])
+            .map((excerpt) => ({
+                segmentIndex,
+                articleId: excerpt.articleId,
+                excerpt: findSupportingText(excerpt.text, text),
+            })),
+    );
+    const articleIds = [...new Set(references.map((reference) => reference.articleId))];
     return {
-        segments: segments.map((segment) => ({
-            text: segment.text,
-            general: segment.general,
-            citationIndexes: listCitedExcerpts(segment).map((excerpt) => citedExcerpts.indexOf(excerpt)),
+        segments: segments.map(({ text, general }, segmentIndex) => ({
+            text,
+            general,
+            citationIndexes: references.flatMap((reference, index) =>
+                reference.segmentIndex === segmentIndex ? [index] : [],
+            ),
         })),
-        citations: citedExcerpts.map(({ articleId, text }) => ({
+        citations: references.map(({ articleId, excerpt }) => ({
             citationNumber: articleIds.indexOf(articleId) + 1,
             articleId,
-            excerpt: text,
+            excerpt,
         })),
     };
 }

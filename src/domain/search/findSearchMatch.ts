@@ -1,7 +1,7 @@
 import { createSnippet, type Snippet } from "@/domain/search/createSnippet";
 import { findTermRanges } from "@/domain/search/findTermRanges";
 import { parseSearchQuery } from "@/domain/search/parseSearchQuery";
-import { buildMatchExpression } from "@/domain/search/searchTerm";
+import { buildGlobPattern } from "@/domain/search/searchTerm";
 import type { Queryable } from "@/storage/database";
 import { findTitlePassageId } from "@/storage/passages";
 import { listMatchingPassages, readPassages, type MatchingPassage } from "@/storage/passageSearch";
@@ -19,7 +19,7 @@ export async function findSearchMatch(queryable: Queryable, articleId: string, q
     }
     for (const terms of parseSearchQuery(query)) {
         const passagesByTerm = await Promise.all(
-            terms.map((term) => listMatchingPassages(queryable, titlePassageId, buildMatchExpression(term))),
+            terms.map((term) => listMatchingPassages(queryable, titlePassageId, buildGlobPattern(term))),
         );
         if (passagesByTerm.every((passages) => passages.length > 0)) {
             const textPassages = passagesByTerm.flat().filter(({ id }) => id !== titlePassageId);

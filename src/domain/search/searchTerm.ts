@@ -13,6 +13,14 @@ export function buildMatchExpression(term: SearchTerm): string {
         .join(" OR ");
 }
 
+/** Returns the GLOB pattern that finds `term` in space-padded tokens. Its words may differ only in their last character. */
+export function buildGlobPattern(term: SearchTerm): string {
+    const phrases = getPhrases(term);
+    const sharedStart = [...(phrases[0]?.tokens ?? "")].slice(0, -1).join("");
+    const lastCharacters = phrases.map(({ tokens }) => [...tokens].at(-1)).join("");
+    return `* ${sharedStart}[${lastCharacters}]${phrases[0]?.isPrefix ? "" : " "}*`;
+}
+
 /** Returns true when `term` occurs in `passageTokens`, the space-separated index tokens of a passage. */
 export function containsTerm(passageTokens: string, term: SearchTerm): boolean {
     const paddedTokens = ` ${passageTokens} `;

@@ -1,7 +1,7 @@
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import type { TextRange } from "@/utils/text/parseBlocks";
 
-export const MAX_PASSAGE_TOKEN_COUNT = 280;
+const MAX_PASSAGE_TOKEN_COUNT = 280;
 
 const MAX_PASSAGE_LENGTH = 1000;
 /** A boundary before this fraction of the longest possible passage is not used. */

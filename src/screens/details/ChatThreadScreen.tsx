@@ -1,8 +1,52 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
+import { Conversation } from "@/components/chat/Conversation";
+import { ThreadSheets, useThreadSheets } from "@/components/chat/ThreadSheets";
+import { Button } from "@/components/controls/Button";
 import { StackScreen } from "@/components/layout/StackScreen";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { LoadErrorState } from "@/components/ui/LoadErrorState";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import type { RootScreenProps } from "@/models/navigation";
+import { useFindChatThreadQuery } from "@/store/chatApi";
 
-/** The frame of the ChatThread route. */
-export function ChatThreadScreen(): ReactNode {
-    return <StackScreen>{null}</StackScreen>;
+/** One chat thread, or a new one when the route has no `threadId`. */
+export function ChatThreadScreen({ route, navigation }: RootScreenProps<"ChatThread">): ReactNode {
+    const { t } = useTranslation();
+    const { goBack } = useAppNavigation();
+    const threadId = route.params?.threadId ?? null;
+    const { currentData: thread, isError, refetch } = useFindChatThreadQuery(threadId ?? skipToken);
+    const sheets = useThreadSheets();
+
+    function renderContent(): ReactNode {
+        if (isError && !thread) {
+            return <LoadErrorState onRetry={refetch} />;
+        }
+        if (thread === null) {
+            return (
+                <EmptyState title={t("chat.missing.title")} message={t("chat.missing.message")}>
+                    <Button variant="secondary" label={t("chat.missing.action")} onPress={goBack} />
+                </EmptyState>
+            );
+        }
+        return (
+            <Conversation
+                threadId={threadId}
+                thread={thread}
+                onQuestionSaved={(savedId) => navigation.setParams({ threadId: savedId })}
+            />
+        );
+    }
+
+    return (
+        <StackScreen
+            title={threadId === null ? t("chat.newThread") : thread?.title}
+            onOpenMenu={thread ? () => sheets.menuSheet.openSheet(thread) : undefined}
+        >
+            {renderContent()}
+            <ThreadSheets {...sheets} onDeleted={goBack} />
+        </StackScreen>
+    );
 }

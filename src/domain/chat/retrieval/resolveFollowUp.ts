@@ -1,4 +1,4 @@
-import { getTotalWeight, parseQuestion } from "@/domain/chat/retrieval/parseQuestion";
+import { getTotalWeight, extractKeywords } from "@/domain/chat/retrieval/extractKeywords";
 import { foldText } from "@/utils/text/foldText";
 
 /** A question with more distinctive words than this names its own subject, even when it has a pronoun. */
@@ -25,7 +25,7 @@ export function resolveFollowUp(questions: string[]): string[] {
 }
 
 function isFollowUp(question: string): boolean {
-    const wordCount = getTotalWeight(parseQuestion(question));
+    const wordCount = getTotalWeight(extractKeywords(question));
     const foldedQuestion = foldText(question);
     const hasBackReference = BACK_REFERENCE_PATTERNS.some((pattern) => pattern.test(foldedQuestion));
     return wordCount === 0 || (hasBackReference && wordCount <= MAX_FOLLOW_UP_WORD_COUNT);

@@ -1,13 +1,14 @@
-import { getMatchedWeight, parseQuestion } from "@/domain/chat/retrieval/parseQuestion";
+import { getMatchedWeight, extractKeywords } from "@/domain/chat/retrieval/extractKeywords";
 import { retrievePassageIds } from "@/domain/chat/retrieval/retrievePassageIds";
 import { findMentionedConcepts } from "@/domain/concepts/findMentionedConcepts";
 import type { Excerpt } from "@/models/chat";
 import { listConceptExcerpts } from "@/storage/chatSources";
 import type { Queryable } from "@/storage/database";
 import { readPassages } from "@/storage/passageSearch";
+import { interleaveLists } from "@/utils/lists/interleaveLists";
 import { tokenizeText } from "@/utils/text/tokenizeText";
 
-export const MAX_EXCERPT_COUNT = 8;
+const MAX_EXCERPT_COUNT = 8;
 
 const MAX_CONCEPT_COUNT = 3;
 const SOURCE_CANDIDATE_COUNT = 20;
@@ -29,7 +30,7 @@ async function retrievePassages(queryable: Queryable, queries: string[]): Promis
 }
 
 async function retrieveConceptExcerpts(queryable: Queryable, queries: string[]): Promise<Excerpt[]> {
-    const keywords = queries.flatMap(parseQuestion);
+    const keywords = queries.flatMap(extractKeywords);
 
     async function rankConceptExcerpts(conceptId: string): Promise<Excerpt[]> {
         const excerpts = await listConceptExcerpts(queryable, conceptId, SOURCE_CANDIDATE_COUNT);
@@ -41,14 +42,6 @@ async function retrieveConceptExcerpts(queryable: Queryable, queries: string[]):
 
     const concepts = await findMentionedConcepts(queryable, queries.join("\n"), MAX_CONCEPT_COUNT);
     return interleaveLists(await Promise.all(concepts.map(({ id }) => rankConceptExcerpts(id))));
-}
-
-/** Returns the first item of each list, then the second of each, and so on. */
-function interleaveLists<Item>(lists: Item[][]): Item[] {
-    return lists
-        .flatMap((list) => list.map((item, rank) => ({ item, rank })))
-        .sort((first, second) => first.rank - second.rank)
-        .map(({ item }) => item);
 }
 
 /** Drops each excerpt that contains, or is contained in, an earlier excerpt of the same article. */

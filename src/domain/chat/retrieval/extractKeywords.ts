@@ -6,6 +6,7 @@ import { countCodePoints } from "@/utils/text/codePoints";
 import { getBigrams, isCjkWord, splitWords } from "@/utils/text/tokenizeText";
 
 export type Keyword = {
+    word: string;
     /** One term for each bigram of a CJK run, or the one term of any other word. */
     terms: SearchTerm[];
     /** The number of distinctive words that the keyword stands for. It is 0 for a common word. */
@@ -27,13 +28,14 @@ const LEFTOVER_OF_SPLITTING = /^[ぁ-ゖ]?$/;
 const KOREAN_PARTICLE =
     /(?<=.)(?:에서는?|에게서?|으로|이란|인가요?|[은는을를에])$|(?<=..)(?:부터|까지|[이가의와과로도란])$/;
 
-/** Returns the distinct words of `question` that are not stop words. */
-export function parseQuestion(question: string): Keyword[] {
-    const words = splitWords(question);
+/** Returns the distinct words of `text` that are not stop words. */
+export function extractKeywords(text: string): Keyword[] {
+    const words = splitWords(text);
     const { stopWords, commonWords } = selectVocabulary(words);
     const contentWords = words
         .filter((word) => !stopWords.has(word))
-        .flatMap((word) => word.replace(KOREAN_PARTICLE, "").split(LISTED_WORDS_WITHOUT_SPACES))
+        .map((word) => (commonWords.has(word) ? word : word.replace(KOREAN_PARTICLE, "")))
+        .flatMap((word) => word.split(LISTED_WORDS_WITHOUT_SPACES))
         .filter((word) => !stopWords.has(word))
         .flatMap((word) => word.split(JAPANESE_PARTICLES))
         .filter((word) => !LEFTOVER_OF_SPLITTING.test(word));
@@ -57,7 +59,7 @@ function createKeyword(word: string, commonWords: Set<string>): Keyword {
     const singular = word.replace(/(?<=\p{L}{3})s$/u, "");
     const isCommon = commonWords.has(word) || commonWords.has(singular);
     const wordCount = isCjkWord(word) ? countCodePoints(word) / CJK_CHARACTERS_PER_WORD : 1;
-    return { terms: createTerms(word, singular), weight: isCommon ? 0 : wordCount };
+    return { word, terms: createTerms(word, singular), weight: isCommon ? 0 : wordCount };
 }
 
 /** The index has no stemming. A prefix covers the inflections of a long word, and a plural those of a short one. */

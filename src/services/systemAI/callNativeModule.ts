@@ -4,12 +4,6 @@ import type { NativeErrorCode, SystemAIModule } from "@modules/system-ai/systemA
 
 export type AdapterContext = { nativeModule: SystemAIModule; isForeground: ObservableValue<boolean> };
 
-type CallOptions = {
-    signal?: AbortSignal;
-    /** The language that a "languageUnsupported" error names. */
-    languageTag?: string;
-};
-
 const MODEL_ERROR_CODES: Partial<Record<string, ModelErrorCode>> = {
     contextSizeExceeded: "contextExceeded",
     guardrailViolation: "refused",
@@ -31,7 +25,7 @@ let lastRequestId = 0;
 export async function callNativeModule<Result>(
     nativeModule: SystemAIModule,
     sendRequest: (requestId: number) => Promise<Result>,
-    { signal, languageTag }: CallOptions = {},
+    signal?: AbortSignal,
 ): Promise<Result> {
     if (signal?.aborted) {
         throw new ModelError("aborted", "signal was aborted before the native request");
@@ -48,7 +42,6 @@ export async function callNativeModule<Result>(
     } catch (cause) {
         const nativeCode = signal?.aborted ? "cancelled" : getNativeErrorCode(cause);
         throw new ModelError(MODEL_ERROR_CODES[nativeCode] ?? "unexpected", `Native request failed: ${nativeCode}`, {
-            details: languageTag ? { languageTag } : {},
             cause,
         });
     } finally {

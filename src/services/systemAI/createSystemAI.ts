@@ -64,7 +64,7 @@ export function createSystemAI({ nativeModule, isForeground }: SystemAIOptions):
                 nativeModule,
                 (requestId) =>
                     nativeModule.recognizeText(requestId, fileUri, pdfPageIndex ?? null, RECOGNITION_PIXEL_SIZE),
-                { signal },
+                signal,
             );
             return lines.join("\n");
         },

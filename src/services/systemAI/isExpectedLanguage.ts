@@ -22,7 +22,7 @@ const WORD_PATTERNS: Record<Language, RegExp> = {
 
 const MIN_SCRIPT_CHECK_WORD_COUNT = 3;
 const MIN_EXPECTED_SCRIPT_FRACTION = 0.5;
-const MIN_DETECTION_WORD_COUNT = 8;
+const MIN_DETECTION_WORD_COUNT = 10;
 const MIN_DETECTION_CONFIDENCE = 0.8;
 
 /** Returns false only on clear evidence of another language: the wrong script, or a confident detection. */

@@ -16,8 +16,6 @@ export type ModelTask<Result> = {
     outputSchema: z.ZodType<Result>;
     outputTokenLimit: number;
     outputLang: Language;
-    /** The language of the prompt's content, when it differs from `outputLang`. */
-    sourceLang?: string;
     selectGeneratedText(result: Result, isRetry: boolean): GeneratedText;
 };
 

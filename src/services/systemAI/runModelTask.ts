@@ -20,7 +20,7 @@ export async function runModelTask<Result>(
         const response = await callNativeModule(
             nativeModule,
             (requestId) => nativeModule.generateResponse(requestId, request),
-            { signal, languageTag: task.sourceLang ?? task.outputLang },
+            signal,
         );
         if (attempt.mode === "plainText" && !response.includes("{")) {
             throw new ModelError("refused", `The plain-text response to ${task.name} contains no JSON`);

@@ -20,7 +20,7 @@ export async function transcribeAudio(
     const segments = await callNativeModule(
         nativeModule,
         (requestId) => nativeModule.transcribeAudio(requestId, fileUri, localeIdentifier),
-        { signal, languageTag },
+        signal,
     );
 
     const separator = LANGUAGE_WITHOUT_SPACES.test(languageTag) ? "" : " ";

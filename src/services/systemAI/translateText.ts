@@ -49,7 +49,7 @@ async function translateWithSystem(
     const translations = await callNativeModule(
         nativeModule,
         (requestId) => nativeModule.translateTexts(requestId, texts, sourceLang, targetLang),
-        { signal, languageTag: sourceLang },
+        signal,
     );
     if (translations.length !== texts.length) {
         throw new ModelError("unexpected", `Expected ${texts.length} translations, received ${translations.length}`);

@@ -17,6 +17,7 @@ const textSchema = z.string().trim().min(1);
 
 const CITED_ANSWER_INSTRUCTIONS = [
     "Answer the <question> briefly from the numbered <excerpts> of the reader's saved articles.",
+    "An excerpt starts with its article's title. A correction applies to the whole article.",
     "Write the answer as a few segments of one or two sentences. For each segment:",
     "excerpts: the numbers of the excerpts that support it.",
     "general: false. If no excerpt supports it, give no numbers and set general to true.",
@@ -27,7 +28,7 @@ const GENERAL_ANSWER_INSTRUCTIONS = [
     "Answer the <question> from general knowledge in at most three sentences. If you are not sure, say so.",
 ];
 
-/** Asks for an answer in cited segments. Without excerpts there is nothing to cite, so the answer is general. */
+/** Asks for an answer in segments, whose citations the chat validates. Without excerpts, the answer is general. */
 export function createAnswerTask(request: AnswerRequest): ModelTask<AnswerSegment[]> {
     const { excerpts, recentTurns } = request;
     const hasExcerpts = excerpts.length > 0;
@@ -63,14 +64,9 @@ function createCitedAnswerSchema(excerptCount: number): z.ZodType<AnswerSegment[
             general: z.boolean(),
             text: textSchema,
         })
-        .refine(
-            ({ general, excerpts }) => general || excerpts.length > 0,
-            "A source-based segment must cite an excerpt",
-        )
-        .transform(({ text, general, excerpts }) => ({ text, general, excerptIndexes: general ? [] : excerpts }));
+        .transform(({ text, general, excerpts }) => ({ text, general, excerptIndexes: excerpts }));
 
     return z
         .object({ segments: createListSchema(segmentSchema, 1, MAX_SEGMENT_COUNT) })
-        .transform((output) => output.segments)
-        .refine((segments) => segments.length > 0, "An answer must have a segment");
+        .transform((output) => output.segments);
 }

@@ -10,6 +10,8 @@ import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 /** Room for a translation that has more tokens than its source, such as English into Japanese. */
 const OUTPUT_TOKENS_PER_SOURCE_TOKEN = 1.8;
 const JSON_TOKENS_PER_TEXT = 16;
+/** Shorter texts, such as headings and table cells, do not show their language reliably. */
+const MIN_VERIFIED_TOKEN_COUNT = 12;
 
 /** Asks for one translation per text. Each text has its own section and property, which keeps the two aligned. */
 export function createTranslationTask(request: TranslationRequest): ModelTask<string[]> {
@@ -23,7 +25,7 @@ export function createTranslationTask(request: TranslationRequest): ModelTask<st
         name: "Translation",
         instructions: [
             `Translate each numbered text completely into ${MODEL_LANGUAGES[targetLang].name}, in the field of the same name.`,
-            "DO NOT summarize, answer or explain it. Keep names, numbers and the | separators of tables.",
+            "DO NOT summarize, answer or explain it. Keep names and numbers exact.",
         ],
         promptSections: [
             ...texts.map((text, index) => formatSection(getTextName(index), text)),
@@ -32,10 +34,11 @@ export function createTranslationTask(request: TranslationRequest): ModelTask<st
         outputSchema: z.object(outputShape).transform((output) => Object.values(output)),
         outputTokenLimit: Math.min(outputTokenCount, TOKEN_BUDGETS.translateText.outputTokenLimit),
         outputLang: targetLang,
-        sourceLang: request.sourceLang,
         // Text that the retry also leaves unchanged, such as a bibliography, must not fail the whole article.
         selectGeneratedText: (translations, isRetry) => ({
-            sentences: translations.filter((translation, index) => !isRetry || translation !== texts[index]),
+            sentences: translations
+                .filter((translation, index) => !isRetry || translation !== texts[index])
+                .filter((translation) => estimateTokenCount(translation) >= MIN_VERIFIED_TOKEN_COUNT),
         }),
     };
 }

@@ -35,6 +35,9 @@ export const TRANSFER_ORDER: VersionKind[] = [
 
 const TIMESTAMP_DIGIT_COUNT = 16;
 
+// Deleting an article deletes its fileRef, so a fileRef from outside must not be a path that leaves the file store.
+const FILE_NAME = /^\w[^/\\:]*$/;
+
 const envelopeSchema = z.object({
     type: z.enum(RECORD_TYPES),
     deleted: z.boolean().default(false),
@@ -58,7 +61,7 @@ export function parseVersion(value: unknown): RecordVersion | null {
         return null;
     }
     const version = { ...envelope, record } as RecordVersion;
-    return version.deleted || record.id === getExpectedId(version) ? version : null;
+    return version.deleted || hasValidReferences(version) ? version : null;
 }
 
 /**
@@ -79,16 +82,18 @@ export function getRecordName({ type, record }: RecordVersion): string {
     return `${type}_${record.id}`;
 }
 
-function getExpectedId({ type, record }: LiveVersion): string {
+function hasValidReferences({ type, record }: LiveVersion): boolean {
     switch (type) {
+        case "article":
+            return record.fileRef === null || FILE_NAME.test(record.fileRef);
         case "conceptSource":
-            return getJoinRecordId(record.conceptId, record.articleId);
+            return record.id === getJoinRecordId(record.conceptId, record.articleId);
         case "conceptLink":
-            return getJoinRecordId(record.fromId, record.toId);
+            return record.id === getJoinRecordId(record.fromId, record.toId);
         case "articleTag":
-            return getJoinRecordId(record.articleId, record.tagId);
+            return record.id === getJoinRecordId(record.articleId, record.tagId);
         default:
-            return record.id;
+            return true;
     }
 }
 

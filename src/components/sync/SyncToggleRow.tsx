@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Switch } from "react-native";
+import { Switch, View } from "react-native";
 
 import { CardRow } from "@/components/controls/CardRow";
 import { useToast } from "@/components/ui/useToast";
@@ -24,14 +24,18 @@ export function SyncToggleRow(): ReactNode {
             icon="cloud-outline"
             label={t("sync.toggleLabel")}
             trailingControl={
-                <Switch
-                    aria-label={t("sync.toggleLabel")}
-                    // The native switch moves back unless the requested value is shown until the commit.
-                    value={hasAccount && (isLoading ? requestedValue : isEnabled)}
-                    disabled={!hasAccount}
-                    onValueChange={(value) => void reportFailure(setSyncEnabled(value))}
-                    trackColor={{ true: colors.primary }}
-                />
+                // On iOS, a Switch aligns itself to the top of its parent.
+                <View>
+                    <Switch
+                        accessibilityLabel={t("sync.toggleLabel")}
+                        // The native switch moves back unless the requested value is shown until the commit.
+                        value={hasAccount && (isLoading ? requestedValue : isEnabled)}
+                        disabled={!hasAccount}
+                        aria-disabled={!hasAccount}
+                        onValueChange={(value) => void reportFailure(setSyncEnabled(value))}
+                        trackColor={{ true: colors.primary, false: colors.border }}
+                    />
+                </View>
             }
         />
     );

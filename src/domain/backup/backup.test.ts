@@ -120,6 +120,17 @@ describe("restoring after a deletion", () => {
         });
     });
 
+    test("leaves out a correction that the user had removed before", async () => {
+        const { database, files, uri, articleId } = await createBackedUpLibrary();
+        const [correction] = await listCorrections(database, [articleId]);
+        await removeCorrection(database, correction!.id);
+        await deleteArticle(database, articleId);
+
+        await restoreBackup({ database, files, uri });
+
+        expect(await listCorrections(database, [articleId])).toEqual([]);
+    });
+
     test("revives a chat thread with its messages", async () => {
         const { database, files, uri, threadId } = await createBackedUpLibrary();
         await deleteThread(database, threadId);
@@ -207,6 +218,11 @@ describe("validation", () => {
         ["lacks a line", (text) => text.replace(/\{"type":"tag".*\n/, ""), "backupInvalid"],
         ["has an invalid field", (text) => text.replace('"role":"user"', '"role":"admin"'), "backupInvalid"],
         ["has a join record with a wrong ID", (text) => text.replace('"tagId":"', '"tagId":"x'), "backupInvalid"],
+        [
+            "names a file outside the file store",
+            (text) => text.replace('"fileRef":null', '"fileRef":"../a"'),
+            "backupInvalid",
+        ],
         ["continues after its trailer", (text) => text + text, "backupInvalid"],
         ["has a line of 33 MB", () => "x".repeat(33_000_000), "backupInvalid"],
     ])("refuses a file that %s and changes nothing", async (_description, damageText, code) => {

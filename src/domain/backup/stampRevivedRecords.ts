@@ -51,6 +51,8 @@ async function isRevived(
         case "tag":
             return true;
         case "correction":
+            // A deletion together with the article is not a user change of the correction.
+            return revivedIds.has(record.articleId) && tombstone.userUpdatedAt < tombstone.updatedAt;
         case "articleTag":
         case "conceptSource":
             return revivedIds.has(record.articleId);

@@ -36,7 +36,7 @@ export function TabNavigator(): ReactNode {
                 tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
                 tabBarInactiveTintColor: colors["foreground-muted"],
                 tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-                tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
+                tabBarLabelStyle: { fontSize: 10, lineHeight: 14 },
                 tabBarLabelPosition: "below-icon",
                 tabBarIcon: ({ focused }) => (
                     <Icon

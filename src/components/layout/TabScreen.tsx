@@ -15,11 +15,14 @@ export function TabScreen({ title, children }: { title: string; children: ReactN
 
     return (
         <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-            <View className="flex-row items-center justify-between gap-3 px-5 pb-2.5 pt-4">
+            <View className="flex-row items-center gap-3 px-5 pb-2.5 pt-4">
                 <AppText role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit className="shrink">
                     {title}
                 </AppText>
-                <WaveLines width={68} lineCount={3} isDrifting={isWorking && isFocused} />
+                {/* A long title takes its room from the wave. */}
+                <View className="flex-1 items-end overflow-hidden">
+                    <WaveLines width={68} lineCount={3} isDrifting={isWorking && isFocused} />
+                </View>
             </View>
             {children}
         </View>

@@ -23,7 +23,7 @@ export function TagRow({ tag, onOpenMenu, onHide }: TagRowProps): ReactNode {
             className="min-h-14 flex-row items-center gap-4 px-5 py-3"
         >
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-                <AppText variant="rowTitle" className="shrink">
+                <AppText variant="rowTitle" className="max-w-full">
                     {tag.name}
                 </AppText>
                 <AppText variant="metadata" color="foreground-muted">

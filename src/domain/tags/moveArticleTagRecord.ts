@@ -26,9 +26,9 @@ export async function moveArticleTagRecord(
 }
 
 function hasPrecedence(source: ArticleTag, existing: ArticleTag, mergeOrigin: ChangeOrigin): boolean {
+    // A manual tag always wins. An automatic tag overrides a removal only in a merge that the user asked for.
     if (source.removed) {
-        return false;
+        return existing.auto && mergeOrigin === "system";
     }
-    // An automatic tag overrides a removal only in a merge that the user asked for.
     return !source.auto || (existing.removed && mergeOrigin === "user");
 }

@@ -173,15 +173,18 @@ describe("renaming and merging", () => {
         expect(await listArticleTagNames(database, articleId)).toEqual(["Food"]);
     });
 
-    test("does not restore a removed tag from a duplicate article", async () => {
-        const targetId = await insertTaggedArticle(database, ["Baking"]);
-        await detachTag(database, targetId, "Baking");
-        const duplicateId = await insertTaggedArticle(database, ["Baking", "Food"]);
+    test.each(["target", "duplicate"])(
+        "keeps a tag that was removed from the %s article removed",
+        async (articleId) => {
+            const targetId = await insertTaggedArticle(database, ["Baking"], { id: "target" });
+            const duplicateId = await insertTaggedArticle(database, ["Baking", "Food"], { id: "duplicate" });
+            await detachTag(database, articleId, "Baking");
 
-        await database.runTransaction((transaction) => moveArticleTags(transaction, duplicateId, targetId));
+            await database.runTransaction((transaction) => moveArticleTags(transaction, duplicateId, targetId));
 
-        expect(await listArticleTagNames(database, targetId)).toEqual(["Food"]);
-    });
+            expect(await listArticleTagNames(database, targetId)).toEqual(["Food"]);
+        },
+    );
 });
 
 describe("listing", () => {

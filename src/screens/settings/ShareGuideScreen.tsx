@@ -29,7 +29,9 @@ export function ShareGuideScreen(): ReactNode {
                         key={key}
                         stepNumber={index + 1}
                         title={t(`share.guide.${key}.title`)}
-                        message={t(`share.guide.${key}.message`)}
+                        message={t(`share.guide.${key}.message`, {
+                            context: Platform.OS === "android" ? "android" : undefined,
+                        })}
                         illustration={<Illustration />}
                     />
                 ))}

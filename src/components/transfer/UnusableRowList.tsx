@@ -15,15 +15,11 @@ export function UnusableRowList({ rows }: { rows: LinkImportPreview["unusableRow
 
     if (!isExpanded) {
         return (
-            <TextButton
-                className="-my-2 px-3.5"
-                label={t("transfer.links.showRows")}
-                onPress={() => setIsExpanded(true)}
-            />
+            <TextButton className="px-3.5" label={t("transfer.links.showRows")} onPress={() => setIsExpanded(true)} />
         );
     }
     return (
-        <View className="gap-1.5 rounded-card bg-surface-muted p-3.5">
+        <View className="gap-1.5 rounded-card bg-surface-muted p-4">
             {rows.slice(0, MAX_LISTED_ROW_COUNT).map(({ rowNumber, text }, index) => (
                 <View key={index} className="flex-row gap-2">
                     <AppText variant="metadataStrong">{t("transfer.links.rowNumber", { rowNumber })}</AppText>

@@ -13,6 +13,7 @@ const BLOCK_TAGS = new Set(
     `address article aside blockquote br caption center dd details div dl dt fieldset figcaption figure footer form
     h1 h2 h3 h4 h5 h6 header hr li main ol p pre section summary table tbody td tfoot th thead tr ul`.split(/\s+/),
 );
+const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const ROOT_SCOPE: Scope = { style: { kind: "paragraph", prefix: "" }, listDepth: 0, isInLink: false };
 /** A row with a longer cell belongs to a layout table, whose cells are read as paragraphs. */
 const MAX_TABLE_CELL_LENGTH = 400;
@@ -40,6 +41,13 @@ function visitChildren(parent: Node, scope: Scope, collector: Collector): void {
 
 function visitElement(element: Element, scope: Scope, collector: Collector): void {
     const tagName = element.localName.toLowerCase();
+    if (tagName === "sup" && /^[-−]?\d+$/.test(element.textContent)) {
+        collector.text += element.textContent.replace(
+            /./g,
+            (character) => SUPERSCRIPT_DIGITS[Number(character)] ?? "⁻",
+        );
+        return;
+    }
     if (!BLOCK_TAGS.has(tagName)) {
         const isLink = tagName === "a" && element.hasAttribute("href");
         visitChildren(element, isLink ? { ...scope, isInLink: true } : scope, collector);

@@ -41,9 +41,20 @@ function selectArticleBlocks(page: Document): PageBlock[] {
     removeBoilerplate(page.body, mainContainer);
     const mainBlocks = collectBlocks(mainContainer);
     mergeSplitContainers(mainContainer);
-    const options = { serializer: collectBlocks, keepClasses: true, charThreshold: READABILITY_RETRY_LENGTH };
-    const blocks = new Readability(page, options).parse()?.content ?? [];
+    const blocks = runReadability(page);
     return hasMissedArticle(blocks, mainBlocks.filter(isProse)) ? mainBlocks : blocks;
+}
+
+function runReadability(page: Document): PageBlock[] {
+    const options = { serializer: collectBlocks, keepClasses: true, charThreshold: READABILITY_RETRY_LENGTH };
+    try {
+        return new Readability(page, options).parse()?.content ?? [];
+    } catch (error) {
+        // linkedom passes all children of an element as call arguments, which overflows the stack at about 100,000.
+        throw error instanceof RangeError
+            ? new ProcessingError("pageTooLarge", "An element of page has too many children", { cause: error })
+            : error;
+    }
 }
 
 function hasMissedArticle(selectedBlocks: PageBlock[], mainProse: PageBlock[]): boolean {

@@ -8,6 +8,7 @@ const HOME_PAGE_LINK = /^(?:\/|https?:\/\/[^/?#]+\/?)$/;
 /** A heading that is a smaller part of the declared title is the name of the site or of a section. */
 const MIN_HEADING_FRACTION = 0.5;
 const MAX_SITE_NAME_WIDTH = 30;
+const MAX_SITE_NAME_FRACTION = 0.5;
 
 /** Returns the headline of a page without the site's name, or an empty string when it has none. */
 export function findTitle(page: Document, url: string): string {
@@ -49,7 +50,7 @@ function removeShortSuffixes(title: string): string {
     const parts = title.split(TITLE_SEPARATOR);
     const remainder = parts.slice(0, -2).join("");
     const suffixWidth = getDisplayWidth(parts.at(-1) ?? "");
-    const isSiteSuffix = suffixWidth < Math.min(MAX_SITE_NAME_WIDTH, getDisplayWidth(remainder));
+    const isSiteSuffix = suffixWidth < Math.min(MAX_SITE_NAME_WIDTH, getDisplayWidth(title) * MAX_SITE_NAME_FRACTION);
     return isSiteSuffix ? removeShortSuffixes(remainder) : title;
 }
 

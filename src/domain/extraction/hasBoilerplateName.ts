@@ -15,15 +15,12 @@ const AMBIGUOUS_WORDS = new Set("date published updated meta metadata follow pri
 const MAX_SHORT_ELEMENT_LENGTH = 300;
 /** Class names that give a state, a taxonomy or a style variant, such as "has-comments", "tag-ads" or "print:flex". */
 const MODIFIER_CLASSES = /(?:^|\s)(?:(?:tag|category|format|type)-|(?:\S*[-_])?(?:has|is|no|with)[-_]|[\w-]+:)\S+/g;
-/** Generators derive the ID of these elements from their heading, as in "date-and-time". */
-const SECTION_TAG = /^(?:h[1-6]|section|dt)$/;
 const NAME_WORD = /[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g;
 
 /** Returns true when the class, ID or itemprop of `element` names something that surrounds an article. */
 export function hasBoilerplateName(element: Element): boolean {
     const className = element.getAttribute("class") ?? "";
-    const id = SECTION_TAG.test(element.localName) || className === "section" ? "" : element.id;
-    const names = `${className.replace(MODIFIER_CLASSES, " ")} ${id} ${element.getAttribute("itemprop") ?? ""}`;
+    const names = `${className.replace(MODIFIER_CLASSES, " ")} ${element.id} ${element.getAttribute("itemprop") ?? ""}`;
     const words = names.match(NAME_WORD)?.map((word) => word.toLowerCase()) ?? [];
     if (words.some((word) => BOILERPLATE_WORDS.has(word))) {
         return true;

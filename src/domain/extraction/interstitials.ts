@@ -108,7 +108,7 @@ export const INTERSTITIALS: Interstitial[] = [
             WHOLE_TITLE,
         ),
         message: createPhrasePattern([
-            "\\b(?:we|this (?:web)?site|our (?:\\d+ )?(?:partners|(?:web)?site)) (?:also )?uses? .{0,30}cookies|^accept (?:all|cookies)|by clicking .{0,40}you (?:agree|consent)|store and/or access information",
+            "\\b(?:we|this (?:web)?site|our (?:\\d+ )?(?:partners|(?:web)?site)) (?:also )?uses? (?:(?:some|essential|necessary|optional|analytics|own|our|and|first-party|third-party),? )*cookies|^accept (?:all|cookies)|by clicking .{0,40}you (?:agree|consent)|store and/or access information",
             "(?:wir|diese (?:web)?se?ite|partner) (?:verwende[nt]|nutz(?:en|t)|setz(?:en|t)) .{0,30}cookies|(?:verwenden|nutzen) wir .{0,30}cookies|^alle (?:cookies )?akzeptieren|mit werbung und tracking",
             "(?:utilizamos|usamos|este sitio (?:web )?(?:utiliza|usa)) .{0,30}cookies|^aceptar (?:tod[oa]|y continuar)",
             "(?:当|本|この)(?:ウェブ)?サイト.{0,50}(?:cookie|クッキー)|(?:我[们們]|本[网網]?站).{0,20}使用.{0,6}cookie|(?:당사|저희|(?:이|본) ?웹? ?사이트).{0,50}쿠키를",

@@ -16,8 +16,11 @@ const SKIPPED_TAGS = new Set(
 /** Elements whose content is added to their parent. A page can omit, repeat or misplace the first three. */
 const UNWRAPPED_TAGS = new Set(["html", "head", "body", "font", "picture", "wbr"]);
 const METADATA_TAGS = new Set(["title", "meta"]);
+/** Readability needs cubic time in the nesting depth, so wrappers below this depth are flattened. */
+const MAX_WRAPPER_DEPTH = 60;
+const SECTION_TAG = /^(?:h[1-6]|section|dt)$/;
 const RETAINED_ATTRIBUTES =
-    `class id href role rel itemprop hidden style aria-hidden aria-modal type name property content start colspan
+    `class id href role itemprop hidden style aria-hidden aria-modal type name property content start colspan
     rowspan summary`.split(/\s+/);
 
 /**
@@ -46,6 +49,14 @@ export function parseHtml(html: string): Document {
         }
         if (UNWRAPPED_TAGS.has(tagName)) {
             return parent;
+        }
+        if (containers.length > MAX_WRAPPER_DEPTH && (tagName === "div" || tagName === "span")) {
+            parent.append(tagName === "div" ? page.createElement("br") : "");
+            return parent;
+        }
+        if (tagName === "math" && attributes.alttext) {
+            parent.append(attributes.alttext);
+            return null;
         }
         const element = createElement(page, tagName, attributes);
         return (METADATA_TAGS.has(tagName) ? page.head : parent).appendChild(element);
@@ -77,6 +88,10 @@ function createElement(page: Document, tagName: string, attributes: Attributes):
         if (value !== undefined) {
             element.setAttribute(name, value);
         }
+    }
+    // Generators derive these IDs from the heading, as in "request-headers", so they say nothing about the layout.
+    if ((SECTION_TAG.test(tagName) || attributes.class === "section") && attributes.id !== "comments") {
+        element.removeAttribute("id");
     }
     return element;
 }

@@ -8,7 +8,10 @@ const BOILERPLATE_TAGS = new Set(["figcaption", "aside", "footer", "dialog", "la
 const CODE_TAGS = new Set(["pre", "code"]);
 const STRUCTURED_CONTENT = "table, pre, blockquote";
 const INLINE_TAGS = new Set(["a", "span", "time", "b", "strong", "i", "em", "cite", "abbr", "code"]);
+const NAME_ATTRIBUTES = ["class", "id", "itemprop"];
 const MAX_CAPTION_WIDTH = 200;
+/** An image, a caption and a credit. */
+const MAX_FIGURE_CHILD_COUNT = 3;
 /** An element with more text than this and than the main container is not removed for its name alone. */
 const MIN_ARTICLE_LENGTH = 1000;
 
@@ -27,7 +30,13 @@ export function removeBoilerplate(body: Element, mainContainer: Element): void {
         for (const element of [...parent.children]) {
             if (!protectedElements.has(element) && isBoilerplate(element, maxTextLength)) {
                 element.remove();
-            } else if (!CODE_TAGS.has(element.localName)) {
+                continue;
+            }
+            if (isInsideSentence(element)) {
+                // Readability would cut a word out of the sentence for a name such as "author" or "menu-item".
+                NAME_ATTRIBUTES.forEach((name) => element.removeAttribute(name));
+            }
+            if (!CODE_TAGS.has(element.localName)) {
                 visitChildren(element);
             }
         }
@@ -49,7 +58,16 @@ function isBoilerplate(element: Element, maxTextLength: number): boolean {
     if (BOILERPLATE_TAGS.has(element.localName) || SCREEN_READER_CLASS.test(element.getAttribute("class") ?? "")) {
         return true;
     }
-    return hasBoilerplateName(element) && !isInsideSentence(element) && getTextLength(element) < maxTextLength;
+    if (element.localName === "sup") {
+        // A footnote marker would read as part of the word or number before it.
+        return element.querySelector("a") !== null;
+    }
+    return (
+        hasBoilerplateName(element) &&
+        !isInsideSentence(element) &&
+        !element.querySelector("pre") &&
+        getTextLength(element) < maxTextLength
+    );
 }
 
 function getTextLength(element: Element): number {
@@ -70,15 +88,14 @@ function isInsideSentence(element: Element): boolean {
 
 /** Returns the wrapper that holds only `image` and one short line after it, which is a figure in all but name. */
 function findUnmarkedFigure(image: Element): Element | null {
-    let imageWrapper = image;
-    while (
-        imageWrapper.parentElement?.childElementCount === 1 &&
-        imageWrapper.parentElement.textContent.trim() === ""
-    ) {
-        imageWrapper = imageWrapper.parentElement;
+    let figure = image;
+    while (figure.textContent.trim() === "") {
+        if (figure.previousElementSibling || !figure.parentElement) {
+            return null;
+        }
+        figure = figure.parentElement;
     }
-    const figure = imageWrapper.parentElement;
-    if (figure?.localName !== "div" || imageWrapper.previousElementSibling || figure.childElementCount > 3) {
+    if (figure.localName !== "div" || figure.childElementCount > MAX_FIGURE_CHILD_COUNT) {
         return null;
     }
     const isShort = getDisplayWidth(collapseWhitespace(figure.textContent)) <= MAX_CAPTION_WIDTH;

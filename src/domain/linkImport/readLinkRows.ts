@@ -13,8 +13,8 @@ import { decodeText } from "@/utils/bytes/decodeText";
 const FILE_CHUNK_BYTES = 1024 * 1024;
 const FORMAT_SAMPLE_LENGTH = 1024;
 const HTML_START = /^\s*<(?:!|[a-z][a-z\d]*[\s>])/i;
-/** A ZIP archive or another binary file. Its bytes can contain fragments of links. */
-const BINARY_CONTENT = /[\u0000-\u0008]|^%PDF-/;
+/** A ZIP archive, a PDF, or the run of control bytes of another binary file. These hold only fragments of links. */
+const BINARY_CONTENT = /^PK\u0003\u0004|^%PDF-|[\u0000-\u0008]{3}/;
 
 /** Recognizes the format of the file at `uri` by its content, and passes its rows to `addRows`. */
 export async function readLinkRows(files: FileStore, uri: string, addRows: RowSink): Promise<void> {

@@ -28,6 +28,10 @@ function readLine(line: string, rowNumber: number): LinkRow[] {
     if (line === "") {
         return [];
     }
+    if (line.length > READ_CHUNK_LENGTH) {
+        // This is data in another format. It is reported as one unusable row and is not searched.
+        return [{ rowNumber, url: "", title: line.slice(0, READ_CHUNK_LENGTH), tagNames: [], savedDate: "" }];
+    }
     const content = line.replace(LIST_MARKER, "").replace(MARKDOWN_LINK, "$1 $2").replace(SEPARATOR_BEFORE_LINK, " ");
     const urls = findUrls(content).map(({ start, end }) => content.slice(start, end));
     const title = urls.length === 1 && urls[0] !== content ? (findLinkInText(content)?.title ?? "") : "";

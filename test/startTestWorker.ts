@@ -6,6 +6,8 @@ import type { Services } from "@/models/services";
 import { openDatabase } from "@/storage/openDatabase";
 import { createTestServices } from "@test/createTestServices";
 
+declare const afterEach: ((cleanUp: () => Promise<unknown>) => void) | undefined;
+
 const stopFunctions = new Set<() => Promise<void>>();
 
 // Benchmarks use this module outside Jest, and call `stopTestWorker` themselves.

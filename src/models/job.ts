@@ -7,9 +7,7 @@ export const PRIORITIES = { chat: 0, interactive: 1, longDocument: 2, bulk: 3 } 
 export type Priority = (typeof PRIORITIES)[keyof typeof PRIORITIES];
 
 /** Lanes run independently of each other, so that no step waits for a resource that it does not use. */
-export const JOB_LANES = ["index", "file", "network", "recognition", "model"] as const;
-
-export type JobLane = (typeof JOB_LANES)[number];
+export type JobLane = "index" | "file" | "network" | "recognition" | "model";
 
 export const LANES_BY_STEP = {
     index: "index",

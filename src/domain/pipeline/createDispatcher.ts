@@ -82,8 +82,7 @@ export function createDispatcher(
         return wakeTime === Infinity ? null : wakeTime;
     }
 
-    return async function dispatchJobs() {
-        const dispatchTime = services.getCurrentTime();
+    async function startReadyJobs(dispatchTime: number): Promise<void> {
         await reconcileRunningJobs();
         await endElapsedBackoffs(dispatchTime);
         const jobCounts = await listJobCounts(database);
@@ -91,7 +90,16 @@ export function createDispatcher(
         for (const { lane } of jobCounts.filter(({ state }) => state === "pending")) {
             await fillLane(lane);
         }
-        await deleteUnreferencedFiles(database, services.files);
+    }
+
+    return async function dispatchJobs() {
+        const dispatchTime = services.getCurrentTime();
+        try {
+            await startReadyJobs(dispatchTime);
+        } finally {
+            // On a full disk no job can start until this has freed space.
+            await deleteUnreferencedFiles(database, services.files);
+        }
         return findNextWakeTime(dispatchTime);
     };
 }

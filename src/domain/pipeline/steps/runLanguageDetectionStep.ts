@@ -12,10 +12,10 @@ import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import { parseBlocks } from "@/utils/text/parseBlocks";
 
 const SAMPLE_CHARACTER_COUNT = 4_000;
-/** About 20 Latin letters, or 6 CJK characters. */
+/** About 16 Latin letters, or 6 CJK characters. */
 const MIN_SAMPLE_TOKEN_COUNT = 6;
 const MIN_CONFIDENCE = 0.6;
-/** About three chunks, or 5,000 English words. */
+/** About three chunks, or 4,500 English words. */
 const LONG_DOCUMENT_TOKEN_COUNT = 9_000;
 
 const URLS = /https?:\/\/\S+/g;

@@ -67,7 +67,10 @@ export async function startTestWiki(options: FakeSystemAIOptions = {}) {
     };
 }
 
-/** Returns each point as it reads on the page, such as "Tides rise. [1,2]". */
+/** Returns each point with the ordinals of the sources that its numbers lead to, such as "Tides rise. (0,1)". */
 export function formatKeyPoints(page: ConceptPage): string[] {
-    return page.keyPoints.map(({ text, sourceNumbers }) => `${text} [${sourceNumbers}]`);
+    return page.keyPoints.map(({ text, sourceNumbers }) => {
+        const citedSources = page.sources.filter(({ sourceNumber }) => sourceNumbers.includes(sourceNumber));
+        return `${text} (${citedSources.map(({ ordinal }) => ordinal)})`;
+    });
 }

@@ -46,7 +46,7 @@ export type ConceptReference = Pick<Concept, "id" | "title" | "lang">;
 export const conceptSourceSchema = baseRecordSchema.extend({
     conceptId: recordIdSchema,
     articleId: recordIdSchema,
-    /** Sort key within the concept. The displayed number is the source's position in that order. */
+    /** Increases in the order in which the concept gained its sources. It is not the displayed number. */
     ordinal: z.int(),
     /** The block that contains `excerpt`. It locates the same passage in another translation. */
     blockIndex: z.int(),

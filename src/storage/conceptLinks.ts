@@ -7,7 +7,7 @@ export type ConceptPair = Pick<ConceptLink, "fromId" | "toId">;
 
 export type PairState = ConceptPair & { sharedSourceCount: number; isLinked: boolean; proposedByArticleIds: string[] };
 
-export type RelatedConcept = ConceptWithSourceCount & ConceptNames & { weight: number };
+type RelatedConcept = ConceptWithSourceCount & ConceptNames & { weight: number };
 
 /** Returns the link records with `conceptId` at either end. */
 export function listConceptLinks(queryable: Queryable, conceptId: string): Promise<ConceptLink[]> {

@@ -5,7 +5,7 @@ export type NameKind = "title" | "englishTitle" | "alias";
 
 export type ConceptNameKey = { nameKey: string; kind: NameKind };
 
-export type NameMatch = ConceptNameKey & Pick<Concept, "id" | "title" | "lang" | "hidden">;
+type NameMatch = ConceptNameKey & Pick<Concept, "id" | "title" | "lang" | "hidden">;
 
 /** Replaces the keys under which a concept is found. */
 export async function replaceConceptNames(

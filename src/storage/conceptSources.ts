@@ -2,7 +2,7 @@ import type { Concept, ConceptReference, ConceptSource, SourceWithArticle } from
 import type { Queryable } from "@/storage/database";
 import { selectRecords } from "@/storage/records";
 
-/** Returns the source records of a concept in display order. */
+/** Returns the source records of a concept by ordinal. */
 export function listSourcesByConcept(queryable: Queryable, conceptId: string): Promise<ConceptSource[]> {
     return selectRecords(queryable, "conceptSource", "WHERE conceptId = ? ORDER BY ordinal, articleId", [conceptId]);
 }
@@ -18,7 +18,7 @@ export async function listConceptIdsByArticle(queryable: Queryable, articleId: s
     return sources.map((source) => source.conceptId);
 }
 
-/** Returns the sources of a concept in display order. A source whose article has not been pulled yet is left out. */
+/** Returns the sources of a concept by ordinal. A source whose article has not been pulled yet is left out. */
 export async function listConceptSources(queryable: Queryable, conceptId: string): Promise<SourceWithArticle[]> {
     // typeof() reads only the row header, so the article text stays on disk.
     const rows = await queryable.selectRows<Omit<SourceWithArticle, "isTranslated"> & { isTranslated: number }>(

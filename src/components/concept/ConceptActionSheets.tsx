@@ -47,7 +47,11 @@ export function ConceptActionSheets({ page, menuProps }: { page: ConceptPage; me
                 <MergePicker conceptId={page.id} onSelect={requestMerge} />
             </BottomSheet>
             {confirmationSheet.value && (
-                <MergeConfirmationSheet {...confirmationSheet.sheetProps} {...confirmationSheet.value} />
+                <MergeConfirmationSheet
+                    {...confirmationSheet.sheetProps}
+                    {...confirmationSheet.value}
+                    hasUserSummary={page.isSummaryUserWritten}
+                />
             )}
         </>
     );

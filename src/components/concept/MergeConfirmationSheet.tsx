@@ -11,8 +11,15 @@ import { useMergeConceptsMutation } from "@/store/conceptApi";
 /** `merged` is a snapshot, because the open page becomes the target's as soon as the merge commits. */
 export type MergeRequest = { merged: ConceptPage; target: MergeTarget };
 
+type MergeConfirmationSheetProps = SheetProps & MergeRequest & { hasUserSummary: boolean };
+
 /** Names the consequences of a merge, and merges on confirmation. */
-export function MergeConfirmationSheet({ merged, target, ...sheetProps }: SheetProps & MergeRequest): ReactNode {
+export function MergeConfirmationSheet({
+    merged,
+    target,
+    hasUserSummary,
+    ...sheetProps
+}: MergeConfirmationSheetProps): ReactNode {
     const { t } = useTranslation();
     const { showToast, reportFailure } = useToast();
     const [mergeConcepts] = useMergeConceptsMutation();
@@ -35,7 +42,7 @@ export function MergeConfirmationSheet({ merged, target, ...sheetProps }: SheetP
             confirmLabel={t("concept.merge.confirm")}
             onConfirm={confirmMerge}
         >
-            {merged.isSummaryUserWritten && (
+            {hasUserSummary && (
                 <Notice
                     tone="success"
                     icon="create-outline"

@@ -8,8 +8,8 @@ import { createWavePath } from "@/styles/createWavePath";
 const VIEW_BOX_WIDTH = 390;
 const HEIGHT = 26;
 const LAYERS = [
-    { centerY: 18, amplitude: 5.5, wavelength: 280, opacity: 0.45 },
-    { centerY: 9, amplitude: 5, wavelength: 230, opacity: 1 },
+    { centerY: 18, amplitude: 6, wavelength: 270, opacity: 0.5 },
+    { centerY: 10, amplitude: -6, wavelength: 240, opacity: 1 },
 ];
 
 /** The filled wave that ends the tinted header of a concept page. */

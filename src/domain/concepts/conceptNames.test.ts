@@ -1,4 +1,5 @@
-import { haveMatchingNames } from "@/domain/concepts/findMatchingConcept";
+import { listNameKeys } from "@/domain/concepts/conceptNames";
+import { haveMatchingKeys } from "@/domain/concepts/findMatchingConcept";
 import { findSummaryLinks } from "@/domain/concepts/findSummaryLinks";
 import { getNameKey } from "@/domain/concepts/getNameKey";
 import { listCandidateKeys } from "@/domain/concepts/listCandidateKeys";
@@ -46,9 +47,10 @@ test.each([
 });
 
 test("two equal aliases are not a match", () => {
-    expect(haveMatchingNames(createNames("Caloric restriction", ["CR"]), createNames("Carriage return", ["CR"]))).toBe(
-        false,
-    );
+    const firstKeys = listNameKeys(createNames("Caloric restriction", ["CR"]));
+    const secondKeys = listNameKeys(createNames("Carriage return", ["CR"]));
+
+    expect(haveMatchingKeys(firstKeys, secondKeys)).toBe(false);
 });
 
 test.each([

@@ -76,7 +76,7 @@ describe("editing", () => {
 
         await wiki.addArticle("Tides fall.");
 
-        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides rise. [1]", "Rewritten point. [2]"]);
+        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides rise. (0)", "Rewritten point. (1)"]);
     });
 
     test("points are added up to ten", async () => {
@@ -99,7 +99,7 @@ describe("editing", () => {
         await addCorrection(wiki.database, wiki.tideArticleId, "They rise slowly");
         await wiki.worker.waitUntilIdle();
 
-        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides fall. [2]", "Rewritten point. [1]"]);
+        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides fall. (1)", "Rewritten point. (0)"]);
     });
 
     test.each([
@@ -124,7 +124,7 @@ describe("merging", () => {
 
         await mergeConcepts(wiki.database, wiki.tideId, wiki.moonId);
 
-        expect(formatKeyPoints(await wiki.loadPage("Moon"))).toEqual(["The Moon is near. [1]", "Tides rise. [2]"]);
+        expect(formatKeyPoints(await wiki.loadPage("Moon"))).toEqual(["The Moon is near. (0)", "Tides rise. (1)"]);
     });
 
     test("a later article under the absorbed name reaches the target", async () => {
@@ -214,7 +214,7 @@ describe("hiding", () => {
         await restoreConcept(wiki.database, wiki.tideId);
         await wiki.worker.waitUntilIdle();
 
-        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides rise. [1]", "Tides fall. [2]"]);
+        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides rise. (0)", "Tides fall. (1)"]);
     });
 
     test("only the names remain of a hidden concept without sources", async () => {

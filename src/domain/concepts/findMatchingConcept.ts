@@ -43,12 +43,9 @@ export async function findMatchingConcept(
     return null;
 }
 
-/** Returns true when two sets of names refer to one concept. */
-export function haveMatchingNames(first: ConceptNames, second: ConceptNames): boolean {
-    const firstKeys = listNameKeys(first);
-    return listNameKeys(second).some((secondKey) =>
-        MATCH_RULES.some((rule) => satisfiesRule(rule, firstKeys, secondKey)),
-    );
+/** Returns true when two results of `listNameKeys` refer to one concept. */
+export function haveMatchingKeys(firstKeys: ConceptNameKey[], secondKeys: ConceptNameKey[]): boolean {
+    return secondKeys.some((secondKey) => MATCH_RULES.some((rule) => satisfiesRule(rule, firstKeys, secondKey)));
 }
 
 function satisfiesRule(rule: MatchRule, proposedKeys: ConceptNameKey[], existingKey: ConceptNameKey): boolean {

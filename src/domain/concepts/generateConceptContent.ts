@@ -71,7 +71,8 @@ function generateAdditionalPoints(
     if (maxPointCount <= 0) {
         return Promise.resolve({ summary: "", keyPoints: [] });
     }
-    return summarizeEvidence(context, { concept, evidence, maxPointCount, requiresPoint: false });
+    const requiresPoint = retainedPoints.length < concept.keyPoints.length;
+    return summarizeEvidence(context, { concept, evidence, maxPointCount, requiresPoint });
 }
 
 function getMaxPointCount(evidenceCount: number): number {

@@ -1,6 +1,7 @@
+import { listCitedArticleIds } from "@/domain/concepts/conceptContent";
 import { findSummaryLinks } from "@/domain/concepts/findSummaryLinks";
 import { findMergeRoot } from "@/domain/concepts/mergeChain";
-import type { ConceptPage, KeyPoint, NumberedKeyPoint, NumberedSource } from "@/models/concept";
+import type { Concept, ConceptPage, KeyPoint, NumberedKeyPoint, NumberedSource } from "@/models/concept";
 import { listRelatedConcepts } from "@/storage/conceptLinks";
 import { listConceptSources } from "@/storage/conceptSources";
 import { listCorrections } from "@/storage/corrections";
@@ -15,7 +16,7 @@ export function loadConceptPage(database: Database, conceptId: string): Promise<
     // One transaction, so that no commit falls between reading the points and reading the sources that they cite.
     return database.runTransaction(async (transaction) => {
         const concept = await findMergeRoot(transaction, conceptId);
-        const sources = concept ? await listNumberedSources(transaction, concept.id) : [];
+        const sources = concept ? await listNumberedSources(transaction, concept) : [];
         if (!concept || sources.length === 0) {
             return null;
         }
@@ -42,12 +43,13 @@ export function loadConceptPage(database: Database, conceptId: string): Promise<
     });
 }
 
-async function listNumberedSources(queryable: Queryable, conceptId: string): Promise<NumberedSource[]> {
-    const sources = await listConceptSources(queryable, conceptId);
-    const corrections = await listCorrections(
-        queryable,
-        sources.map((source) => source.articleId),
-    );
+/** Numbers the sources like footnotes: in the order of their first citation, then the uncited ones by ordinal. */
+async function listNumberedSources(queryable: Queryable, concept: Concept): Promise<NumberedSource[]> {
+    const storedSources = await listConceptSources(queryable, concept.id);
+    const sourcesByArticleId = new Map(storedSources.map((source) => [source.articleId, source]));
+    const articleIds = [...new Set([...listCitedArticleIds(concept.keyPoints), ...sourcesByArticleId.keys()])];
+    const sources = articleIds.flatMap((articleId) => sourcesByArticleId.get(articleId) ?? []);
+    const corrections = await listCorrections(queryable, articleIds);
     return sources.map((source, index) => ({
         ...source,
         sourceNumber: index + 1,

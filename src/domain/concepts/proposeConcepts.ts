@@ -2,8 +2,8 @@ import { countListTokens } from "@/domain/ai/countListTokens";
 import { mapChunks } from "@/domain/ai/mapChunks";
 import type { StepContext } from "@/domain/ai/stepContext";
 import { buildExcerpt } from "@/domain/concepts/buildExcerpt";
-import { listNames, selectAliases } from "@/domain/concepts/conceptNames";
-import { haveMatchingNames } from "@/domain/concepts/findMatchingConcept";
+import { listNameKeys, listNames, selectAliases } from "@/domain/concepts/conceptNames";
+import { haveMatchingKeys } from "@/domain/concepts/findMatchingConcept";
 import { findMentionedConcepts } from "@/domain/concepts/findMentionedConcepts";
 import { mentionsName } from "@/domain/concepts/mentionsName";
 import { normalizeProposedNames } from "@/domain/concepts/normalizeProposedNames";
@@ -11,6 +11,7 @@ import type { ConceptProposal } from "@/models/concept";
 import type { Language } from "@/models/language";
 import type { ProposedConcept } from "@/models/systemAI";
 import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
+import type { ConceptNameKey } from "@/storage/conceptNames";
 import type { Queryable } from "@/storage/database";
 import { interleaveLists } from "@/utils/lists/interleaveLists";
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
@@ -39,15 +40,12 @@ export async function proposeConcepts(context: StepContext, input: ProposalInput
             const sentences = chunkSentences.map((sentence) => sentence.text);
             const existingTitles = await listExistingTitles(context.database, sentences);
             const maxConceptCount = MAX_ARTICLE_CONCEPT_COUNT;
-            return systemAI.extractConcepts(
-                { title, outputLang, corrections, sentences, existingTitles, maxConceptCount },
-                signal,
-            );
+            const request = { title, outputLang, corrections, sentences, existingTitles, maxConceptCount };
+            const proposedConcepts = await systemAI.extractConcepts(request, signal);
+            return proposedConcepts.flatMap((proposed) => validateProposal(proposed, chunkSentences, input) ?? []);
         },
     });
-    const proposals = interleaveLists(
-        chunks.map(({ items, result }) => result.flatMap((proposed) => validateProposal(proposed, items, input) ?? [])),
-    );
+    const proposals = interleaveLists(chunks.map(({ result }) => result));
     const isLongDocument = estimateTokenCount(text) > LONG_DOCUMENT_TOKEN_COUNT;
     const maxConceptCount = isLongDocument ? MAX_LONG_DOCUMENT_CONCEPT_COUNT : MAX_ARTICLE_CONCEPT_COUNT;
     return combineProposals(proposals).slice(0, maxConceptCount);
@@ -88,23 +86,24 @@ function validateProposal(
 
 /** Combines the proposals for one concept, and orders the concepts by how often they were proposed. */
 function combineProposals(proposals: ConceptProposal[]): ConceptProposal[] {
-    const groups: [ConceptProposal, ...ConceptProposal[]][] = [];
+    const groups: { nameKeys: ConceptNameKey[]; members: [ConceptProposal, ...ConceptProposal[]] }[] = [];
     for (const proposal of proposals) {
-        const group = groups.find(([firstProposal]) => haveMatchingNames(firstProposal, proposal));
+        const nameKeys = listNameKeys(proposal);
+        const group = groups.find((candidate) => haveMatchingKeys(candidate.nameKeys, nameKeys));
         if (group) {
-            group.push(proposal);
+            group.members.push(proposal);
         } else {
-            groups.push([proposal]);
+            groups.push({ nameKeys, members: [proposal] });
         }
     }
     return groups
-        .sort((first, second) => second.length - first.length)
-        .map((group) => {
-            const names = group.flatMap((proposal) => [proposal.title, ...proposal.aliases]);
-            const relatedTitles = group.flatMap((proposal) => proposal.relatedTitles);
+        .sort((first, second) => second.members.length - first.members.length)
+        .map(({ members }) => {
+            const names = members.flatMap((proposal) => [proposal.title, ...proposal.aliases]);
+            const relatedTitles = members.flatMap((proposal) => proposal.relatedTitles);
             return {
-                ...group[0],
-                aliases: selectAliases(group[0].title, names),
+                ...members[0],
+                aliases: selectAliases(members[0].title, names),
                 relatedTitles: [...new Set(relatedTitles)].slice(0, MAX_RELATED_TITLE_COUNT),
             };
         });

@@ -101,7 +101,7 @@ describe("excerpts", () => {
 
         await replaceArticleText(wiki.database, articleId, "The sea moves. Tides rise daily.");
 
-        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides rise daily. [1]"]);
+        expect(formatKeyPoints(await wiki.loadPage("Tide"))).toEqual(["Tides rise daily. (0)"]);
     });
 
     test("replacing the text removes a concept that the new text does not mention", async () => {

@@ -1,4 +1,4 @@
-import { getContentWithoutArticles, getUserWrittenContent } from "@/domain/concepts/conceptContent";
+import { getContentWithoutArticles } from "@/domain/concepts/conceptContent";
 import { updateConcept } from "@/domain/concepts/conceptRecords";
 import { requestRefresh } from "@/domain/concepts/requestRefresh";
 import { deleteConceptLinks } from "@/domain/concepts/updateLinks";
@@ -57,7 +57,8 @@ export async function removeEmptyConcept(transaction: Transaction, concept: Conc
     await deleteConceptBatches(transaction, concept.id);
     await deleteConceptJob(transaction, concept.id);
     if (concept.hidden && concept.mergedInto === null) {
-        await updateConcept(transaction, concept, getUserWrittenContent(concept), "system");
+        const emptyContent = { keyPoints: [], summary: "", summaryArticleIds: [], isSummaryUserWritten: false };
+        await updateConcept(transaction, concept, emptyContent, "system");
         return;
     }
     await deleteRecord(transaction, "concept", concept.id, "system");

@@ -1,4 +1,5 @@
 import { deleteThread, findThreadDetail, renameThread } from "@/domain/chat/threads";
+import type { ChatThreadDetail } from "@/models/chat";
 import { listChatThreads } from "@/storage/chatThreads";
 import { listTopConcepts } from "@/storage/concepts";
 import { baseApi, createQueryFn } from "@/store/baseApi";
@@ -10,7 +11,7 @@ const chatApi = baseApi.injectEndpoints({
             queryFn: createQueryFn(({ database }, limit: number) => listChatThreads(database, limit)),
             providesTags: [getAnyChangeTag("chatThread"), getAnyChangeTag("chatMessage")],
         }),
-        findChatThread: build.query({
+        findChatThread: build.query<ChatThreadDetail | null, string>({
             queryFn: createQueryFn(({ database }, threadId: string) => findThreadDetail(database, threadId)),
             providesTags: (thread, _error, threadId) => [
                 getEntityTag("chatThread", threadId),

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { useToast } from "@/components/ui/useToast";
-import { getSentenceSeparator, splitFinalPeriod, type CitedText } from "@/domain/chat/answerLayout";
+import type { CitedText } from "@/domain/chat/answerLayout";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ArticleTitles, ChatCitation } from "@/models/chat";
 import type { Language } from "@/models/language";
@@ -15,23 +15,20 @@ type CitedParagraphProps = { segments: CitedText[]; lang: Language | null; artic
 /** Running answer text, in which each segment ends with the numbers of its sources. */
 export function CitedParagraph({ segments, lang, articleTitles }: CitedParagraphProps): ReactNode {
     return (
-        <AppText variant="reading" lang={lang}>
-            {segments.map(({ text, citations }, index) => {
-                const { body, period } = splitFinalPeriod(text);
-                return (
-                    <Fragment key={index}>
-                        {index === 0 ? body : getSentenceSeparator(lang) + body}
-                        {citations.map((citation) => (
-                            <CitationMarker
-                                key={citation.articleId}
-                                citation={citation}
-                                articleTitle={articleTitles[citation.articleId]}
-                            />
-                        ))}
-                        {period}
-                    </Fragment>
-                );
-            })}
+        <AppText variant="reading" lang={lang} plainText={segments.map((segment) => segment.leadingText).join("")}>
+            {segments.map(({ leadingText, citations, trailingText }, index) => (
+                <Fragment key={index}>
+                    {leadingText}
+                    {citations.map((citation) => (
+                        <CitationMarker
+                            key={citation.articleId}
+                            citation={citation}
+                            articleTitle={articleTitles[citation.articleId]}
+                        />
+                    ))}
+                    {trailingText}
+                </Fragment>
+            ))}
         </AppText>
     );
 }

@@ -1,30 +1,34 @@
 import type { ChatCitation, MessageContent } from "@/models/chat";
-import type { Language } from "@/models/language";
 
-export type CitedText = { text: string; citations: ChatCitation[] };
+/** A segment, split at the position of its citation numbers: before a final period, or else at its end. */
+export type CitedText = { leadingText: string; citations: ChatCitation[]; trailingText: string };
 
 /** Consecutive segments that are all general knowledge, or all based on sources. */
-export type AnswerParagraph = { general: boolean; segments: CitedText[] };
+type AnswerParagraph = { general: boolean; segments: CitedText[] };
 
-const LANGUAGES_WITHOUT_SPACES: (Language | null)[] = ["ja", "zh-Hans", "zh-Hant"];
+const FULL_WIDTH_ENDING = /[\u3000-\u9FFF\uFF00-\uFF60]$/;
+const FINAL_PERIOD = /(?<!\.)[.。]$/;
 
-/** Returns the text that separates two sentences in `lang`. */
-export function getSentenceSeparator(lang: Language | null): string {
-    return LANGUAGES_WITHOUT_SPACES.includes(lang) ? "" : " ";
+/** Returns what separates `sentence` from the next one: a space, except in Japanese and Chinese. */
+export function getSentenceSeparator(sentence: string): string {
+    return FULL_WIDTH_ENDING.test(sentence) ? "" : " ";
 }
 
 /** Groups the segments of an answer into paragraphs, and gives each segment one citation per cited article. */
 export function groupAnswerParagraphs({ segments, citations }: MessageContent): AnswerParagraph[] {
     const paragraphs: AnswerParagraph[] = [];
-    for (const { text, general, citationIndexes } of segments) {
-        const segment = { text, citations: listSources(citationIndexes.flatMap((index) => citations[index] ?? [])) };
-        const lastParagraph = paragraphs.at(-1);
-        if (lastParagraph?.general === general) {
-            lastParagraph.segments.push(segment);
-        } else {
-            paragraphs.push({ general, segments: [segment] });
+    segments.forEach(({ text, general, citationIndexes }, segmentIndex) => {
+        if (segments[segmentIndex - 1]?.general !== general) {
+            paragraphs.push({ general, segments: [] });
         }
-    }
+        const leadingText = text.replace(FINAL_PERIOD, "");
+        const separator = segments[segmentIndex + 1]?.general === general ? getSentenceSeparator(text) : "";
+        paragraphs.at(-1)?.segments.push({
+            leadingText,
+            citations: listSources(citationIndexes.flatMap((index) => citations[index] ?? [])),
+            trailingText: text.slice(leadingText.length) + separator,
+        });
+    });
     return paragraphs;
 }
 
@@ -33,9 +37,4 @@ export function listSources(citations: ChatCitation[]): ChatCitation[] {
     return citations
         .filter((citation) => citation === citations.find(({ articleId }) => articleId === citation.articleId))
         .sort((first, second) => first.citationNumber - second.citationNumber);
-}
-
-/** Citation numbers go before a final period, but after any other punctuation. */
-export function splitFinalPeriod(text: string): { body: string; period: string } {
-    return /[^.]\.$/.test(text) ? { body: text.slice(0, -1), period: "." } : { body: text, period: "" };
 }

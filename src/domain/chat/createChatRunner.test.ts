@@ -4,6 +4,7 @@ import { createChatRunner } from "@/domain/chat/createChatRunner";
 import { findSupportingText } from "@/domain/chat/findSupportingText";
 import { countRequestTokens, fitAnswerRequest } from "@/domain/chat/fitAnswerRequest";
 import { numberCitations } from "@/domain/chat/numberCitations";
+import { reopenLastQuestion } from "@/domain/chat/saveMessages";
 import { deleteThread, renameThread } from "@/domain/chat/threads";
 import { ModelError } from "@/models/errors";
 import type { AnswerRequest } from "@/models/systemAI";
@@ -279,6 +280,15 @@ describe("the thread", () => {
         await runner.waitUntilIdle();
 
         expect(await listMessageTexts(threadId)).toEqual([]);
+    });
+
+    test("has no activity once its saved answer is deleted", async () => {
+        const { runner, database, askAndWait } = await createChat();
+        const { threadId } = await askAndWait(QUESTION);
+
+        await reopenLastQuestion(database, threadId);
+
+        expect(runner.activity.getValue()[threadId]).toBeUndefined();
     });
 
     test("reports an answer that a full disk could not store", async () => {

@@ -58,6 +58,15 @@ export function createChatRunner({
     const controllersByThreadId = new Map<string, AbortController>();
     const pendingRuns = new Set<Promise<void>>();
 
+    // Another device can delete a saved answer, and a screen must not keep waiting for it.
+    const unsubscribe = database.subscribeToChanges((changes) => {
+        changes
+            .filter(({ type, operation }) => type === "chatMessage" && operation === "delete")
+            .flatMap(({ parentIds = [] }) => parentIds)
+            .filter((threadId) => activity.getValue()[threadId]?.stage === "saved")
+            .forEach((threadId) => setActivity(threadId, undefined));
+    });
+
     function setActivity(threadId: string, answerActivity: AnswerActivity | undefined): void {
         activity.setValue({ ...activity.getValue(), [threadId]: answerActivity });
     }
@@ -124,6 +133,7 @@ export function createChatRunner({
             startAnswer(await reopenLastQuestion(database, threadId));
         },
         stopRunner() {
+            unsubscribe();
             [...controllersByThreadId.keys()].forEach(stopAnswer);
             return waitUntilIdle();
         },

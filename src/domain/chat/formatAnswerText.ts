@@ -1,10 +1,4 @@
-import {
-    getSentenceSeparator,
-    groupAnswerParagraphs,
-    listSources,
-    splitFinalPeriod,
-    type CitedText,
-} from "@/domain/chat/answerLayout";
+import { groupAnswerParagraphs, listSources, type CitedText } from "@/domain/chat/answerLayout";
 import type { ArticleTitles, MessageContent } from "@/models/chat";
 
 type Labels = { generalKnowledge: string; sourceDeleted: string };
@@ -12,7 +6,7 @@ type Labels = { generalKnowledge: string; sourceDeleted: string };
 /** Returns an answer as plain text for the clipboard, with its citation numbers, labels and sources. */
 export function formatAnswerText(answer: MessageContent, articleTitles: ArticleTitles, labels: Labels): string {
     const paragraphs = groupAnswerParagraphs(answer).map(({ general, segments }) => {
-        const text = segments.map(formatSegment).join(getSentenceSeparator(answer.lang));
+        const text = segments.map(formatSegment).join("");
         return general ? `${labels.generalKnowledge}\n${text}` : text;
     });
     const sourceLines = listSources(answer.citations).map(
@@ -21,7 +15,6 @@ export function formatAnswerText(answer: MessageContent, articleTitles: ArticleT
     return [...paragraphs, sourceLines.join("\n")].join("\n\n").trim();
 }
 
-function formatSegment({ text, citations }: CitedText): string {
-    const { body, period } = splitFinalPeriod(text);
-    return body + citations.map(({ citationNumber }) => ` [${citationNumber}]`).join("") + period;
+function formatSegment({ leadingText, citations, trailingText }: CitedText): string {
+    return leadingText + citations.map(({ citationNumber }) => ` [${citationNumber}]`).join("") + trailingText;
 }

@@ -39,7 +39,10 @@ export async function generateAnswer(context: AnswerContext, question: ChatMessa
     const segments = await context.runModelCall((systemAI, signal) => requestAnswerSegments(systemAI, request, signal));
     return {
         ...numberCitations(segments, excerpts),
-        text: segments.map((segment) => segment.text).join(getSentenceSeparator(generationLang)),
+        text: segments
+            .map(({ text }) => text + getSentenceSeparator(text))
+            .join("")
+            .trimEnd(),
         lang: generationLang,
         errorCode: null,
     };

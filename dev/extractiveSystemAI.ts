@@ -22,6 +22,9 @@ const TRANSCRIPT =
     "Speech transcription runs only on an iPhone. The preview shows this note in place of the words in your recording. " +
     "Everything after speech transcription works as it does on the phone.";
 
+/** Leaves time to see which articles are being read, and to tap Stop. */
+const ANSWER_LATENCY_FACTOR = 6;
+
 type ExtractiveSystemAIOptions = {
     getAvailability?: () => AIAvailability;
     /** Duration of each model call, which makes the progress of an article visible. */
@@ -38,10 +41,11 @@ export function createExtractiveSystemAI({
 }: ExtractiveSystemAIOptions = {}): SystemAI {
     function createModelTask<Request, Result>(
         computeResult: (request: Request) => Result,
+        delayMs = latencyMs,
     ): (request: Request, signal: AbortSignal) => Promise<Result> {
         return async (request, signal) => {
-            if (latencyMs > 0) {
-                await waitForDelay(latencyMs);
+            if (delayMs > 0) {
+                await waitForDelay(delayMs);
             }
             if (signal.aborted) {
                 throw new ModelError("aborted", "signal was aborted during the model call");
@@ -70,7 +74,10 @@ export function createExtractiveSystemAI({
         summarizeConcept: createModelTask(
             (request) => findPreparedConceptSummary(request) ?? summarizeConcept(request),
         ),
-        answerQuestion: createModelTask((request) => findPreparedAnswer(request) ?? answerQuestion(request)),
+        answerQuestion: createModelTask(
+            (request) => findPreparedAnswer(request) ?? answerQuestion(request),
+            latencyMs * ANSWER_LATENCY_FACTOR,
+        ),
         recognizeText: async () => RECOGNIZED_TEXT,
         transcribeAudio: async () => TRANSCRIPT,
     };

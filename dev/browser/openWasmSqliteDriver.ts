@@ -21,7 +21,7 @@ export async function openWasmSqliteDriver(sqlite: Sqlite3Static, store: UseStor
         clearTimeout(snapshotTimer);
         snapshotTimer = undefined;
         // An open transaction ends with COMMIT or ROLLBACK, and either schedules the next snapshot.
-        if (!connection.isOpen() || !sqlite.capi.sqlite3_get_autocommit(connection)) {
+        if (!connection.isOpen() || sqlite.capi.sqlite3_txn_state(connection, "main") !== sqlite.capi.SQLITE_TXN_NONE) {
             return;
         }
         const bytes = sqlite.capi.sqlite3_js_db_export(connection);

@@ -13,12 +13,12 @@ import { isNearDuplicate, mentionsPhrase, rankSentences } from "@dev/extractiveA
 import { removeUntranslatedMarkers } from "@dev/extractiveAI/untranslatedMarker";
 
 const SENTENCES_PER_POINT = 8;
-const SENTENCES_PER_CONCEPT = 5;
+const SHORT_TEXT_SENTENCE_COUNT = 3;
 const MAX_TITLE_LENGTH = 70;
 const MAX_TAG_COUNT = 3;
 const MAX_NEW_TAG_COUNT = 2;
 /** A phrase with less than this fraction of the top phrase's score is a detail and not a topic. */
-const MIN_RELATIVE_SCORE = 0.35;
+const MIN_RELATIVE_SCORE = 0.3;
 const CLAUSE_END = /[,;:.!?](?:\s|$)|\s[–—]\s|[。！？：；]/;
 
 /** Picks the most representative sentences, in the order of the text. */
@@ -52,13 +52,11 @@ export function suggestTags({ title, points, existingTagNames }: TagRequest): st
 export function extractConcepts(request: ConceptExtractionRequest): ProposedConcept[] {
     const headline = removeUntranslatedMarkers(request.title);
     const sentences = request.sentences.map(removeUntranslatedMarkers);
-    const topics = selectDistinctPhrases(
-        listTopics(headline, sentences),
-        Math.ceil(sentences.length / SENTENCES_PER_CONCEPT),
-    );
-    // One mention of a single word is often incidental. One slot stays free for the article's own topic.
+    const isShortText = sentences.length <= SHORT_TEXT_SENTENCE_COUNT;
+    const topics = selectDistinctPhrases(listTopics(headline, sentences), isShortText ? 1 : request.maxConceptCount);
+    // One mention of a common noun is often incidental. One slot stays free for the article's own topic.
     const existingConcepts = rankMentionedTitles(request.existingTitles, [headline, ...sentences])
-        .filter(({ title, count }) => count > 1 || title.includes(" ") || sentences.length <= SENTENCES_PER_CONCEPT)
+        .filter(({ title, count }) => count > 1 || isShortText || isSpecificTitle(title, sentences))
         .slice(0, Math.max(1, request.maxConceptCount - 1));
     const ranked = rankSentences(headline, sentences);
 
@@ -78,6 +76,11 @@ function listTopics(headline: string, sentences: string[]): KeyPhrase[] {
     const minScore = (phrases[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
     const topics = phrases.filter(({ count, score }) => count > 1 && score >= minScore);
     return topics.length === 0 && sentences.length > 1 ? phrases.slice(0, 1) : topics;
+}
+
+/** Tells whether `title` has several words, or is a name: a word that is capitalized inside a sentence. */
+function isSpecificTitle(title: string, sentences: string[]): boolean {
+    return title.includes(" ") || sentences.some((sentence) => sentence.includes(` ${title}`));
 }
 
 function rankMentionedTitles(titles: string[], sentences: string[]): KeyPhrase[] {

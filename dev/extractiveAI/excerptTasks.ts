@@ -9,7 +9,13 @@ import type {
 import { splitSentences } from "@/utils/text/splitSentences";
 import { applyCorrections } from "@dev/extractiveAI/applyCorrections";
 import { detectTextLanguage } from "@dev/extractiveAI/detectTextLanguage";
-import { isNearDuplicate, mentionsPhrase, rankSentences, type RankedSentence } from "@dev/extractiveAI/rankSentences";
+import {
+    isCompleteSentence,
+    isNearDuplicate,
+    mentionsPhrase,
+    rankSentences,
+    type RankedSentence,
+} from "@dev/extractiveAI/rankSentences";
 import { removeUntranslatedMarkers } from "@dev/extractiveAI/untranslatedMarker";
 import { listPhrases } from "@dev/extractiveAI/listPhrases";
 
@@ -66,7 +72,7 @@ export function answerQuestion({ question, recentTurns, excerpts, outputLang }: 
 function rankExcerptSentences(headline: string, excerpts: ModelExcerpt[], language: Language): ExcerptSentence[] {
     const sentences = excerpts.flatMap(({ text, corrections }, excerptIndex) => {
         const allSentences = splitSentences(removeUntranslatedMarkers(text), language);
-        const prose = allSentences.filter(({ blockKind }) => blockKind !== "heading" && blockKind !== "tableRow");
+        const prose = allSentences.filter((sentence) => isCompleteSentence(sentence.text));
         return (prose.length > 0 ? prose : allSentences).map((sentence) => ({
             text: applyCorrections(sentence.text, corrections),
             excerptIndex,

@@ -8,13 +8,16 @@ export type Phrase = {
     wordCount: number;
     /** True when the phrase is capitalized and does not open its sentence. */
     isName: boolean;
-    /** True when a stop word or punctuation follows, which is typical of a noun and not of an adjective. */
-    endsRun: boolean;
+    /** False when the context suggests a verb, an adjective or a fragment of a longer name. */
+    isStandalone: boolean;
 };
 
-const MAX_PHRASE_WORD_COUNT = 3;
+const MAX_PHRASE_WORD_COUNT = 4;
 const WORD_OR_PUNCTUATION = /[\p{L}\p{N}]+(?:[-.][\p{L}\p{N}]+)*(?:['’]t\b)?|\S/gu;
 const ENGLISH_VERB_OR_ADVERB = /^\p{Ll}{2,}(?:[^e]ed|[^pib]ly|ably)$|['’]t$/u;
+const VERB_MARKER = /^(?:to|will|would|can|could|may|might|must|should|not|they|we|you|it|who|which)$/i;
+const NATIONALITY = /(?:[ie]an|ese|ish)$/;
+const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}+$/u;
 const INITIALISM = /^(?:\p{L}\.)+\p{L}$/u;
 const JAPANESE_NOUN = /[\u4E00-\u9FFF\u30A1-\u30FA\u30FC々]{2,10}|[A-Za-z][A-Za-z\d]+/g;
 const CHINESE_SEPARATOR =
@@ -64,13 +67,19 @@ function isContentWord(word: string, stopWords: Set<string>): boolean {
 function listWordSequences(sentence: string, acceptsWord: (word: string) => boolean): Phrase[] {
     const tokens = sentence.match(WORD_OR_PUNCTUATION) ?? [];
     const isAccepted = tokens.map(acceptsWord);
+    const isNameWord = (index: number): boolean =>
+        CAPITALIZED_WORD.test(tokens[index] ?? "") && (isAccepted[index] || tokens[index] === "New");
     const phrases: Phrase[] = [];
     for (let start = 0; start < tokens.length; start++) {
         for (let end = start + 1; end <= start + MAX_PHRASE_WORD_COUNT && isAccepted[end - 1]; end++) {
             const words = tokens.slice(start, end);
             const text = words.join(" ");
-            const isName = (start > 0 || words.length > 1) && words.every((word) => /\p{Lu}/u.test(word));
-            phrases.push({ text, key: getPhraseKey(text), wordCount: words.length, isName, endsRun: !isAccepted[end] });
+            const isCapitalized = words.every((word) => /\p{Lu}/u.test(word));
+            const isName = isCapitalized && (start > 0 || words.length > 1);
+            const isStandalone = isCapitalized
+                ? !isNameWord(start - 1) && !isNameWord(end) && !NATIONALITY.test(text)
+                : !isAccepted[end] && !VERB_MARKER.test(tokens[start - 1] ?? "");
+            phrases.push({ text, key: getPhraseKey(text), wordCount: words.length, isName, isStandalone });
         }
     }
     return phrases;
@@ -90,5 +99,5 @@ function listKoreanNouns(sentence: string): string[] {
 }
 
 function createCjkPhrase(text: string): Phrase {
-    return { text, key: getPhraseKey(text), wordCount: text.length > 2 ? 2 : 1, isName: false, endsRun: true };
+    return { text, key: getPhraseKey(text), wordCount: text.length > 2 ? 2 : 1, isName: false, isStandalone: true };
 }

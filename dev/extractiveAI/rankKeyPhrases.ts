@@ -1,29 +1,41 @@
 import { detectTextLanguage } from "@dev/extractiveAI/detectTextLanguage";
-import { listPhrases, type Phrase } from "@dev/extractiveAI/listPhrases";
+import { getPhraseKey, listPhrases, type Phrase } from "@dev/extractiveAI/listPhrases";
 
 export type KeyPhrase = { title: string; key: string; count: number; score: number };
 
 const HEADLINE_WEIGHT = 2;
 const NAME_WEIGHT = 1.4;
-const COMPOUND_WEIGHT = 1.9;
-const MODIFIER_WEIGHT = 0.4;
+const COMPOUND_WEIGHT = 2.1;
+const FRAGMENT_WEIGHT = 0.3;
+const DIGIT = /\d/;
+const FULL_NAME = /^\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+$/u;
 
 /** Ranks the phrases of a text by how likely each is to be its topic. `count` includes a mention in `headline`. */
 export function rankKeyPhrases(headline: string, sentences: string[]): KeyPhrase[] {
     const language = detectTextLanguage(sentences.join(" "));
+    const phrases = sentences.flatMap((sentence) => listPhrases(sentence, language));
     // A provisional headline repeats the first words of the text, and so adds no evidence.
     const isProvisional = sentences[0]?.startsWith(headline.replace(/…$/, "")) ?? false;
     const headlineKeys = new Set(listPhrases(headline, language).map(({ key }) => key));
 
     const occurrencesByKey = new Map<string, Phrase[]>();
-    for (const phrase of sentences.flatMap((sentence) => listPhrases(sentence, language))) {
+    for (const phrase of phrases) {
         occurrencesByKey.set(phrase.key, [...(occurrencesByKey.get(phrase.key) ?? []), phrase]);
     }
+    const repeatedEntries = [...occurrencesByKey].filter(([key, { length }]) => length > 1 && !DIGIT.test(key));
+    const isAlwaysPartOfLongerPhrase = (key: string, count: number): boolean =>
+        repeatedEntries.some(
+            ([otherKey, { length }]) => length === count && otherKey !== key && otherKey.includes(key),
+        );
+
     return [...occurrencesByKey]
+        .filter(([key, { length }]) => !isAlwaysPartOfLongerPhrase(key, length))
         .map(([key, occurrences]) => {
             const count = occurrences.length + Number(headlineKeys.has(key) && !isProvisional);
             const score = count * getFormWeight(occurrences, count) * (headlineKeys.has(key) ? HEADLINE_WEIGHT : 1);
-            return { title: selectTitle(occurrences), key, count, score };
+            const isRepeatedName = count > 1 && language !== "de" && isMostlyName(occurrences);
+            const title = isRepeatedName ? expandSurname(selectTitle(occurrences), phrases) : selectTitle(occurrences);
+            return { title, key: getPhraseKey(title), count, score };
         })
         .sort((first, second) => second.score - first.score || second.key.length - first.key.length);
 }
@@ -41,15 +53,22 @@ export function selectDistinctPhrases(phrases: KeyPhrase[], limit: number): KeyP
 }
 
 function getFormWeight(occurrences: Phrase[], count: number): number {
-    const isName = isMostlyName(occurrences);
-    const isCompound = count > 1 && occurrences.some(({ wordCount }) => wordCount > 1);
-    if (isCompound) {
-        return COMPOUND_WEIGHT * (isName ? NAME_WEIGHT : 1);
-    }
-    if (isName) {
-        return NAME_WEIGHT;
-    }
-    return occurrences.some(({ endsRun }) => endsRun) ? 1 : MODIFIER_WEIGHT;
+    // A maker with a model number, such as "Airbus A320", is two topics.
+    const isCompound = count > 1 && occurrences.some(({ text, wordCount }) => wordCount > 1 && !DIGIT.test(text));
+    const isFragment = !occurrences.some(({ isStandalone }) => isStandalone);
+    return (
+        (isCompound ? COMPOUND_WEIGHT : 1) *
+        (isMostlyName(occurrences) ? NAME_WEIGHT : 1) *
+        (isFragment ? FRAGMENT_WEIGHT : 1)
+    );
+}
+
+/** Replaces a surname with the two-word name that introduced it. */
+function expandSurname(title: string, phrases: Phrase[]): string {
+    const firstMention = phrases.find(
+        ({ text, wordCount, isName }) => isName && wordCount <= 2 && text.split(" ").at(-1) === title,
+    );
+    return firstMention?.isStandalone && FULL_NAME.test(firstMention.text) ? firstMention.text : title;
 }
 
 function isMostlyName(occurrences: Phrase[]): boolean {

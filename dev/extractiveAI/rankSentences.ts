@@ -41,8 +41,13 @@ export function mentionsPhrase(text: string, phrase: string): boolean {
     return ` ${normalizeWords(text)} `.includes(` ${normalizeWords(phrase)} `);
 }
 
+/** Tells a statement from a heading, a table row or a question. */
+export function isCompleteSentence(text: string): boolean {
+    return SENTENCE_END.test(text);
+}
+
 function getStandaloneWeight(sentence: string): number {
     const tokenCount = estimateTokenCount(sentence);
     const lengthWeight = tokenCount < MIN_TOKEN_COUNT || tokenCount > MAX_TOKEN_COUNT ? 0.5 : 1;
-    return lengthWeight * (SENTENCE_END.test(sentence) ? 1 : 0.2) * (DEPENDENT_OPENING.test(sentence) ? 0.5 : 1);
+    return lengthWeight * (isCompleteSentence(sentence) ? 1 : 0.2) * (DEPENDENT_OPENING.test(sentence) ? 0.5 : 1);
 }

@@ -17,7 +17,7 @@ export const STOP_WORDS = {
         under unless until up upon us very versus via vs was we well were what when where whether which while who whom
         whose why will with within without would yes yet you your
         add adds allow allows announce announces appear appears ask became become becomes began begin begins believe
-        bring brings buy call calls came come comes continue continues explain explains fall falls feel fell find finds
+        bring brings buy call calls came come comes continue continues explain explains fall fallen falls feel fell find finds
         found gave get gets give given gives go goes going gone got happen happens held help helps hit include includes
         keep keeps kept know known knows leave leaves led left let look looks lose lost made make makes making mean
         means meant move moves need needs offer offers provide provides put reach remain remains require requires rise
@@ -28,7 +28,7 @@ export const STOP_WORDS = {
         previous real recent right short similar small smaller top total whole worldwide worst worth
         amount case chief co corp day days dr end example fact hour hours inc kind level levels lot ltd minute minutes
         month months mr mrs ms number part parts people percent place point points quarter result results statement
-        thing things time times today tomorrow way ways week weeks year years yesterday
+        thing things time times today tomorrow utc way ways week weeks year years yesterday
         one two three four five six seven eight nine ten first second third half hundred thousand million billion
         monday tuesday wednesday thursday friday saturday sunday
         january february march april june july august september october november december

@@ -35,6 +35,11 @@ textarea:focus {
     scrollbar-width: none;
 }
 
+/* A native multiline text input grows with its content. */
+textarea {
+    field-sizing: content;
+}
+
 /*
  * react-native-web appends each modal to the body, so modals get the same box as the app. The transform makes that
  * box the containing block of fixed descendants, which keeps sheets and toasts inside it.
@@ -57,4 +62,37 @@ textarea:focus {
             0 0 0 1px light-dark(#1c243020, #2c3440),
             0 18px 50px #12161c30;
     }
+}
+
+/* react-native-web draws a Material switch with a teal thumb. These rules give it the shape of the iOS one. */
+div:has(> input[role="switch"]) {
+    width: 51px !important;
+    height: 31px !important;
+}
+
+div:has(> input[role="switch"]:disabled) {
+    opacity: 0.5;
+}
+
+div:has(> input[role="switch"]) > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+}
+
+div:has(> input[role="switch"]) > div:nth-child(2) {
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background-color: white !important;
+}
+
+div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+    left: 22px;
+}
+
+/* A covered screen keeps its layout, as in the native stack. FlashList would measure its rows as 0 points high. */
+#root [aria-hidden="true"][style*="display: none"] {
+    display: flex !important;
+    visibility: hidden;
 }

@@ -2,12 +2,16 @@ import { once } from "node:events";
 import { createServer, request, type IncomingHttpHeaders, type IncomingMessage, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
+import { runInThisContext } from "node:vm";
 
 import { relayPage } from "@dev/server/relayPage";
 
 const PREVIEW_HEADERS = { "sec-fetch-site": "same-origin" };
 
 const servers: ReturnType<typeof createServer>[] = [];
+
+// The Jest preset installs expo/fetch, but the relay runs on the fetch of Node.js.
+globalThis.fetch = runInThisContext("fetch");
 
 afterEach(() => {
     for (const server of servers.splice(0)) {

@@ -88,7 +88,7 @@ export const ENERGY_CONTENT: SampleContent = {
             blocks: [
                 "Trying this before we ask for any quotes.",
                 {
-                    text: "Turn the boiler’s flow temperature down to 50 °C for one cold week. If the house stays warm, the radiators are big enough for a heat pump.",
+                    text: "To rehearse for a heat pump, turn the boiler’s flow temperature down to 50 °C for one cold week. If the house stays warm, the radiators are big enough.",
                     concepts: ["Flow temperature", "Heat pump"],
                 },
                 "## Results",

@@ -1,7 +1,10 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
+import { waitForDelay } from "@/utils/async/waitForDelay";
 import { convertFileNameToTitle } from "@/utils/text/convertFileNameToTitle";
+
+const PHOTO_PICKER_DISMISSAL_MS = 450;
 
 /** A copy in the cache directory. `title` is empty when the file has no meaningful name. */
 export type PickedFile = { uri: string; title: string };
@@ -17,6 +20,8 @@ export async function pickDocument(mimeType: string): Promise<PickedFile | null>
 export async function pickPhoto(): Promise<PickedFile | null> {
     // At quality 1 the picker copies the original file, also a HEIC, without decoding it.
     const { assets } = await launchImageLibraryAsync({ mediaTypes: ["images"], quality: 1 });
+    // The result arrives while the picker is still sliding out, and iOS cannot dismiss the sheet below it until then.
+    await waitForDelay(PHOTO_PICKER_DISMISSAL_MS);
     const asset = assets?.[0];
     return asset ? { uri: asset.uri, title: "" } : null;
 }

@@ -22,7 +22,7 @@ export function CaptureButton({ label, icon, onPress, isDisabled = false }: Capt
             aria-busy={isPending}
             disabled={isDisabled || isPending}
             onPress={runAction}
-            className="h-20 w-20 self-center rounded-full border-2 border-primary p-1"
+            className="h-20 w-20 rounded-full border-2 border-primary p-1"
         >
             <View className="flex-1 items-center justify-center rounded-full bg-primary">
                 <Icon name={icon} size={30} color="on-primary" />

@@ -1,15 +1,13 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet, View } from "react-native";
+import { Image, StyleSheet } from "react-native";
 
 import { useDatedTitle } from "@/components/add/useDatedTitle";
 import { useFileSaver } from "@/components/add/useFileSaver";
-import { CaptureButton } from "@/components/capture/CaptureButton";
 import { PhotoLayout } from "@/components/capture/PhotoLayout";
-import { SideButton } from "@/components/capture/SideButton";
+import { Button } from "@/components/controls/Button";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useSingleFlight } from "@/hooks/useSingleFlight";
 
 /** Offers to save or retake the photo at `uri`, and deletes that temporary file when the review ends. */
 export function PhotoReview({ uri, onRetake }: { uri: string; onRetake: () => void }): ReactNode {
@@ -18,6 +16,7 @@ export function PhotoReview({ uri, onRetake }: { uri: string; onRetake: () => vo
     const { goBack } = useAppNavigation();
     const createDatedTitle = useDatedTitle();
     const { saveFile, errorMessage } = useFileSaver();
+    const [isSaving, setIsSaving] = useState(false);
 
     useEffect(() => {
         return () => {
@@ -25,11 +24,15 @@ export function PhotoReview({ uri, onRetake }: { uri: string; onRetake: () => vo
         };
     }, [files, uri]);
 
-    const { runAction: savePhoto, isPending: isSaving } = useSingleFlight(async () => {
+    async function savePhoto(): Promise<void> {
+        setIsSaving(true);
         if (await saveFile({ kind: "photo", sourceUri: uri, title: createDatedTitle("photo") })) {
+            // The buttons stay inactive while the screen slides out.
             goBack();
+        } else {
+            setIsSaving(false);
         }
-    });
+    }
 
     return (
         <PhotoLayout
@@ -45,14 +48,14 @@ export function PhotoReview({ uri, onRetake }: { uri: string; onRetake: () => vo
                 />
             }
         >
-            <SideButton
+            <Button
+                variant="secondary"
+                className="flex-1 self-center"
                 label={t("add.camera.retake")}
-                icon="refresh-outline"
                 isDisabled={isSaving}
                 onPress={onRetake}
             />
-            <CaptureButton label={t("common.save")} icon="checkmark" isDisabled={isSaving} onPress={savePhoto} />
-            <View className="flex-1" />
+            <Button className="flex-1 self-center" label={t("common.save")} isBusy={isSaving} onPress={savePhoto} />
         </PhotoLayout>
     );
 }

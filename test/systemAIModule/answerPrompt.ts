@@ -23,7 +23,7 @@ export function getTaskName({ instructions }: GenerationRequest): TaskName {
     return entry[0] as TaskName;
 }
 
-/** Reads a task's input back from the real prompt, lets `responder` answer it, and returns the JSON that the prompt asks for. */
+/** Reads the task's input back from the real prompt, and returns the answer of `responder` in the requested shape. */
 export async function answerPrompt(responder: SystemAI, request: GenerationRequest): Promise<object> {
     const input = parseRequest(request);
     const { signal } = new AbortController();

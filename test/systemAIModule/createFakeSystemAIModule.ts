@@ -31,7 +31,7 @@ export function countModelTokens(text: string): number {
     return Math.ceil(latinCharacterCount / 3) + text.length - latinCharacterCount;
 }
 
-/** Stands in for the Swift module. It rejects a request whose instructions, schema, prompt and output limit exceed the context. */
+/** Stands in for the Swift module. It rejects a request whose input and output limit together exceed the context. */
 export function createFakeSystemAIModule(responder: SystemAI = createFakeSystemAI()): FakeSystemAIModule {
     const nativeModule: FakeSystemAIModule = {
         availability: "available",

@@ -14,7 +14,8 @@ const MODEL_ERROR_CODES: Partial<Record<string, ModelErrorCode>> = {
     systemUnsupported: "unavailable",
     unsupportedLanguageOrLocale: "languageUnsupported",
     decodingFailure: "invalidOutput",
-    cancelled: "aborted",
+    // A cancellation that the caller did not ask for must count as an attempt, or the job could repeat forever.
+    cancelled: "unexpected",
     fileUnreadable: "unexpected",
     unexpected: "unexpected",
 } satisfies Record<NativeErrorCode, ModelErrorCode>;
@@ -40,10 +41,9 @@ export async function callNativeModule<Result>(
     try {
         return await sendRequest(requestId);
     } catch (cause) {
-        const nativeCode = signal?.aborted ? "cancelled" : getNativeErrorCode(cause);
-        throw new ModelError(MODEL_ERROR_CODES[nativeCode] ?? "unexpected", `Native request failed: ${nativeCode}`, {
-            cause,
-        });
+        const nativeCode = getNativeErrorCode(cause);
+        const code = signal?.aborted ? "aborted" : (MODEL_ERROR_CODES[nativeCode] ?? "unexpected");
+        throw new ModelError(code, `Request ${requestId} failed with native code "${nativeCode}"`, { cause });
     } finally {
         signal?.removeEventListener("abort", cancelRequest);
     }

@@ -34,8 +34,10 @@ export function createConceptExtractionTask(request: ConceptExtractionRequest): 
     return {
         name: "Concepts",
         instructions: [
-            `List up to ${request.maxConceptCount} main subjects of the article that deserve an encyclopedia page, most central first. Skip passing mentions.`,
-            "title: the subject's short name as the article writes it. If <existing> has the same subject, use that name.",
+            `List up to ${request.maxConceptCount} main subjects of the article that deserve an encyclopedia page.`,
+            "Put the most central first. Skip passing mentions.",
+            "title: the subject's short name as the article writes it.",
+            "If <existing> has the same subject, use that name.",
             ...(isEnglish ? [] : ["englishTitle: the same name in English. Only this field is in English."]),
             "sentences: the numbers of the consecutive sentences that explain it best.",
             "aliases: abbreviations or synonyms that the article uses for it, if any.",

@@ -18,7 +18,8 @@ export function createConceptSummaryTask(request: ConceptSummaryRequest): ModelT
         name: "Entry",
         instructions: [
             "Write an encyclopedia entry about the <topic>, using ONLY facts from the numbered <excerpts>.",
-            `points: up to ${maxPointCount} different facts, most important first. For each, give the numbers of the excerpts that state it, then one short, complete sentence. Keep names and numbers exact.`,
+            `points: up to ${maxPointCount} different facts, most important first. Keep names and numbers exact.`,
+            "For each, give the numbers of the excerpts that state it, then one short, complete sentence.",
             "summary: two or three sentences that explain the topic.",
         ],
         promptSections: [

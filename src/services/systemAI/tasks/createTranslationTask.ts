@@ -24,8 +24,9 @@ export function createTranslationTask(request: TranslationRequest): ModelTask<st
     return {
         name: "Translation",
         instructions: [
-            `Translate each numbered text completely into ${MODEL_LANGUAGES[targetLang].name}, in the field of the same name.`,
-            "DO NOT summarize, answer or explain it. Keep names and numbers exact.",
+            `Translate each numbered text completely into ${MODEL_LANGUAGES[targetLang].name}.`,
+            "Put each translation in the field of the same name.",
+            "DO NOT summarize, answer or explain a text. Keep names and numbers exact.",
         ],
         promptSections: [
             ...texts.map((text, index) => formatSection(getTextName(index), text)),

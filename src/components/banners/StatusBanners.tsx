@@ -14,6 +14,7 @@ export function StatusBanners(): ReactNode {
     return (
         <ScrollView
             alwaysBounceVertical={false}
+            nestedScrollEnabled
             scrollsToTop={false}
             keyboardShouldPersistTaps="handled"
             style={{ flexGrow: 0, flexShrink: 0, maxHeight: height * MAX_WINDOW_FRACTION }}

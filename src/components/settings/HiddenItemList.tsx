@@ -30,9 +30,10 @@ export function HiddenItemList(): ReactNode {
         return <SettingsListSkeleton />;
     }
 
-    const conceptItems = concepts.data.map(({ id, title, sourceCount }) => ({
+    const conceptItems = concepts.data.map(({ id, title, lang, sourceCount }) => ({
         id,
         name: title,
+        lang,
         description:
             sourceCount > 0
                 ? t("settings.hidden.sourceCount", { count: sourceCount })

@@ -10,6 +10,7 @@ import type { DisplayableError } from "@/hooks/useErrorMessage";
 export type HiddenItem = {
     id: string;
     name: string;
+    lang?: string;
     description: string;
     restoreItem: () => Promise<{ error?: DisplayableError }>;
 };
@@ -18,7 +19,7 @@ export type HiddenItem = {
 export function HiddenItemRow({ item }: { item: HiddenItem }): ReactNode {
     const { t } = useTranslation();
     const { showToast, reportFailure } = useToast();
-    const { name, description } = item;
+    const { name, lang, description } = item;
 
     async function restoreItem(): Promise<void> {
         if (await reportFailure(item.restoreItem())) {
@@ -29,7 +30,9 @@ export function HiddenItemRow({ item }: { item: HiddenItem }): ReactNode {
     return (
         <View className="mx-5 flex-row flex-wrap items-center gap-x-4 border-b border-border py-3">
             <View className="min-w-[45%] flex-1 gap-0.5">
-                <AppText variant="smallTitle">{name}</AppText>
+                <AppText variant="smallTitle" lang={lang}>
+                    {name}
+                </AppText>
                 <AppText variant="metadata" color="foreground-muted">
                     {description}
                 </AppText>

@@ -5,7 +5,7 @@ import { getSettings } from "@/storage/settings";
 
 const RECENT_ARTICLE_COUNT = 100;
 
-/** Returns the languages of recent articles whose translation into the generation language a download would speed up. */
+/** Returns the languages of recent articles whose pair with the generation language can still be downloaded. */
 export async function listDownloadableSourceLanguages(queryable: Queryable, systemAI: SystemAI): Promise<string[]> {
     const { generationLang } = await getSettings(queryable);
     const articleLanguages = await listRecentArticleLanguages(queryable, RECENT_ARTICLE_COUNT);

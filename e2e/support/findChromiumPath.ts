@@ -1,0 +1,25 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
+
+/** Returns `CHROMIUM_PATH`, or the first Chromium executable on `PATH`. */
+export function findChromiumPath(): string {
+    const { CHROMIUM_PATH, PATH = "" } = process.env;
+    if (CHROMIUM_PATH) {
+        if (!existsSync(CHROMIUM_PATH)) {
+            throw new Error(`CHROMIUM_PATH must name an existing file, received "${CHROMIUM_PATH}"`);
+        }
+        return CHROMIUM_PATH;
+    }
+    const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    ).find((candidatePath) => existsSync(candidatePath));
+    if (!executablePath) {
+        throw new Error(
+            `PATH contains none of ${EXECUTABLE_NAMES.join(", ")}. ` +
+                "Install Chromium or Chrome, or set CHROMIUM_PATH to its executable.",
+        );
+    }
+    return executablePath;
+}

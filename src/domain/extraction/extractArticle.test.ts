@@ -234,7 +234,7 @@ describe("limits", () => {
 
     test.each([
         ["501 levels", `${"<div>".repeat(498)}<p>${OPENING}</p>`],
-        ["a million elements", "<br>".repeat(1_000_000)],
+        ["a million elements", "<link>".repeat(1_000_000)],
     ])("refuses a page with %s", (_description, body) => {
         expect(() => extractBody(body)).toThrow(matchErrorCode("pageTooLarge"));
     });

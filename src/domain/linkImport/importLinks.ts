@@ -8,7 +8,7 @@ import { findSavedUrls } from "@/storage/savedUrls";
 import { waitForDelay } from "@/utils/async/waitForDelay";
 
 /** Every other query waits for a transaction, so each is kept short. */
-const TRANSACTION_LINK_COUNT = 100;
+const TRANSACTION_LINK_COUNT = 20;
 
 type ImportRequest = TaskControls & { database: Database; links: ImportedLink[] };
 

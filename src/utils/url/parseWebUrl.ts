@@ -8,5 +8,10 @@ export function parseWebUrl(input: string): string | null {
     if (!WEB_SCHEME.test(candidate) || /\s/.test(candidate)) {
         return null;
     }
-    return URL.canParse(candidate) ? new URL(candidate).href : null;
+    try {
+        return new URL(candidate).href;
+    } catch {
+        // URL.canParse would parse a second time, and Expo's parser is slow enough for that to matter in an import.
+        return null;
+    }
 }

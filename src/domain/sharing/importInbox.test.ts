@@ -1,8 +1,8 @@
 import { deleteArticle } from "@/domain/articles/deleteArticle";
 import { mergeDuplicateArticle } from "@/domain/articles/mergeDuplicateArticle";
 import { saveUrlArticle } from "@/domain/articles/saveUrlArticle";
-import { importInbox } from "@/domain/sharing/importInbox";
 import type { Worker } from "@/domain/pipeline/startWorker";
+import { importInbox } from "@/domain/sharing/importInbox";
 import { InputError } from "@/models/errors";
 import { countArticles } from "@/storage/articles";
 import type { Database } from "@/storage/database";
@@ -90,6 +90,16 @@ describe("items", () => {
             status: "done",
             fileRef: expect.stringMatching(expectedFileRef),
         });
+    });
+
+    test("saves a PDF once when it is shared twice from the same address", async () => {
+        const manifest = { ...ENTRY_FIELDS, kind: "pdf", fileName: "a.pdf", url: "https://example.com/a.pdf" } as const;
+        services.shareInbox.addEntry("first", manifest, { "a.pdf": "bytes" });
+        services.shareInbox.addEntry("second", manifest, { "a.pdf": "bytes" });
+
+        await importAndProcess();
+
+        expect(await countArticles(database)).toBe(1);
     });
 
     test.each([

@@ -9,6 +9,7 @@ import { LIMITS } from "@/models/limits";
 import type { SharedItem } from "@/models/shareInbox";
 import { findArticleIdByNormalizedUrl } from "@/storage/articles";
 import type { Database, Transaction } from "@/storage/database";
+import { findRecord } from "@/storage/records";
 import { saveShareReceipt } from "@/storage/shareReceipts";
 import { findLinkInText } from "@/utils/url/findLinkInText";
 import { normalizeUrl } from "@/utils/url/normalizeUrl";
@@ -79,12 +80,23 @@ async function saveFile(context: ShareContext, { fileUri, url, ...fields }: Shar
     const { database, files, itemId, sharedAt } = context;
     const { extension } = await validateArticleFile(files, { ...fields, sourceUri: fileUri });
     const sourceUrl = url === undefined ? null : parseWebUrl(url);
+    const existingArticleId = sourceUrl && (await findArticleIdWithFile(database, sourceUrl));
+    if (existingArticleId) {
+        return commitWithReceipt(context, () => Promise.resolve(existingArticleId));
+    }
     await storeArticleFile({ database, files, extension }, async (fileRef) => {
         await files.copyFile(fileUri, fileRef);
         await commitWithReceipt(context, (transaction) =>
             insertQueuedArticle(transaction, { ...fields, id: itemId, createdAt: sharedAt, sourceUrl, fileRef }),
         );
     });
+}
+
+/** An article without a file is not a duplicate of a shared file: its fetch may have failed or returned a teaser. */
+async function findArticleIdWithFile(database: Database, sourceUrl: string): Promise<string | null> {
+    const articleId = await findArticleIdByNormalizedUrl(database, normalizeUrl(sourceUrl));
+    const article = articleId === null ? null : await findRecord(database, "article", articleId);
+    return article?.fileRef ? article.id : null;
 }
 
 function commitWithReceipt(

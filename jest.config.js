@@ -19,7 +19,6 @@ const ES_MODULE_PACKAGES = [
     "htmlparser2",
     "immer",
     "linkedom",
-    "normalize-url",
     "nth-check",
     "react-redux",
     "sentencex",

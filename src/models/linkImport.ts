@@ -28,5 +28,5 @@ export type LinkImportResult = { importedCount: number; isCancelled: boolean };
 
 /** The refusal of an import file. Nothing has been written. */
 export class LinkImportError extends CodedError<
-    "importTooManyLinks" | "importWithoutLinks" | "importWithoutHeader" | "importMalformedRow"
+    "importTooManyLinks" | "importWithoutLinks" | "importNotUnicode" | "importWithoutHeader" | "importMalformedRow"
 > {}

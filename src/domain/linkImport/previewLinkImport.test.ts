@@ -131,6 +131,7 @@ test.each([
 test.each([
     ["an empty file", "", "importWithoutLinks"],
     ["a ZIP archive", "PK\u0003\u0004 https://example.com/t", "importWithoutLinks"],
+    ["a CSV in windows-1252", Buffer.from("title,url\nKüste,https://example.com/k", "latin1"), "importNotUnicode"],
     ["a table without a header", "https://example.com/a,Waves\nhttps://example.com/b,Winds", "importWithoutHeader"],
     [
         "an unclosed quotation mark",

@@ -1,3 +1,5 @@
+import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
+
 import { findCsvHeader } from "@/domain/linkImport/findCsvHeader";
 import { readBookmarkRows } from "@/domain/linkImport/readBookmarkRows";
 import { readCsvRows } from "@/domain/linkImport/readCsvRows";
@@ -8,7 +10,6 @@ import type { FileStore } from "@/models/fileStore";
 import { LIMITS } from "@/models/limits";
 import { LinkImportError } from "@/models/linkImport";
 import { concatenateBytes } from "@/utils/bytes/concatenateBytes";
-import { decodeText } from "@/utils/bytes/decodeText";
 
 const FILE_CHUNK_BYTES = 1024 * 1024;
 const FORMAT_SAMPLE_LENGTH = 1024;
@@ -28,6 +29,14 @@ export async function readLinkRows(files: FileStore, uri: string, addRows: RowSi
     }
     const header = findCsvHeader(text);
     return header ? readCsvRows(text, header, addRows) : readUrlListRows(text, addRows);
+}
+
+function decodeText(bytes: Uint8Array): string {
+    try {
+        return new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true }).decode(bytes);
+    } catch (error) {
+        throw new LinkImportError("importNotUnicode", "bytes is not valid UTF-8 or UTF-16", { cause: error });
+    }
 }
 
 async function readFileBytes(files: FileStore, uri: string): Promise<Uint8Array> {

@@ -62,12 +62,12 @@ export async function startSimulation() {
         await availabilityMonitor.refreshAvailability();
     }
 
-    async function finishQueue(): Promise<void> {
+    async function finishQueue(faults: ModelFault[] = []): Promise<void> {
         currentTime += HOUR_MS;
         await setAIAvailable(true);
-        let hasAnswered = true;
-        while (hasAnswered) {
-            hasAnswered = await answerCall(null);
+        let callIndex = 0;
+        while (await answerCall(selectItem(faults, callIndex) ?? null)) {
+            callIndex++;
         }
     }
 
@@ -95,7 +95,7 @@ export async function startSimulation() {
                     await answerCall(fault);
                 }
             },
-            finishQueue,
+            finishQueue: () => finishQueue(faults),
             correct: () => articleId && addCorrection(database, articleId, `A correction of ${marker}`),
             removeCorrection: () => correction && removeCorrection(database, correction.id),
             reprocess: () => articleId && reprocessArticle(database, articleId),

@@ -19,14 +19,14 @@ export const ConceptCard = memo(function ConceptCard({ concept }: { concept: Con
     const { id, title, lang, previewText, sourceCount, updatedAt, refreshJob } = concept;
     const { t } = useTranslation();
     const { openScreen } = useAppNavigation();
-    const { formatDay, formatLanguageName } = useFormatters();
+    const { formatDay, formatLanguageLabel, joinDetails } = useFormatters();
     const hideConcept = useHideConcept();
     const status = useLiveValue(({ aiAvailability }) => refreshJob && getRefreshStatus(refreshJob, aiAvailability));
     const isInOtherLanguage = useLiveValue(({ settings }) => settings.generationLang !== lang);
     const details = [
         t("concept.sourceCount", { count: sourceCount }),
         formatDay(updatedAt),
-        ...(isInOtherLanguage ? [formatLanguageName(lang)] : []),
+        ...(isInOtherLanguage ? [formatLanguageLabel(lang)] : []),
     ];
     const statusLabels = status ? [t(`concept.status.${status}`)] : [];
 
@@ -56,7 +56,7 @@ export const ConceptCard = memo(function ConceptCard({ concept }: { concept: Con
                 <View className="mt-0.5 flex-row items-center gap-1.5">
                     <Icon name="documents-outline" size={14} color="foreground-muted" />
                     <AppText variant="metadata" color="foreground-muted" className="shrink">
-                        {details.join(t("concept.detailSeparator"))}
+                        {joinDetails(details)}
                     </AppText>
                 </View>
             </Card>

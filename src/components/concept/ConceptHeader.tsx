@@ -20,7 +20,7 @@ type ConceptHeaderProps = { page: ConceptPage; isUpdating: boolean; onMeasureHei
 export function ConceptHeader({ page, isUpdating, onMeasureHeight }: ConceptHeaderProps): ReactNode {
     const { title, lang, aliases, sources, updatedAt } = page;
     const { t } = useTranslation();
-    const { formatDay, formatLanguageName } = useFormatters();
+    const { formatDay, formatLanguageName, joinDetails } = useFormatters();
     const { height: windowHeight } = useWindowDimensions();
     const isInOtherLanguage = useLiveValue(({ settings }) => settings.generationLang !== lang);
 
@@ -35,7 +35,7 @@ export function ConceptHeader({ page, isUpdating, onMeasureHeight }: ConceptHead
 
     const details = [
         t("concept.sourceCount", { count: sources.length }),
-        ...(isInOtherLanguage ? [t("concept.writtenIn", { language: formatLanguageName(lang) })] : []),
+        isInOtherLanguage && t("common.writtenIn", { language: formatLanguageName(lang) }),
         isUpdating ? t("concept.status.updating") : formatUpdateDay(),
     ];
 
@@ -64,7 +64,7 @@ export function ConceptHeader({ page, isUpdating, onMeasureHeight }: ConceptHead
                 )}
                 <View className="flex-row items-center gap-2">
                     <AppText variant="metadata" color="foreground-muted" className="shrink">
-                        {details.join(t("concept.detailSeparator"))}
+                        {joinDetails(details)}
                     </AppText>
                     {isUpdating && <WaveLines width={28} lineCount={1} amplitude={1.5} isDrifting />}
                 </View>

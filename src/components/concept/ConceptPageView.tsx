@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ConceptChips } from "@/components/concept/ConceptChips";
 import { ConceptHeader } from "@/components/concept/ConceptHeader";
 import { ConceptSummary } from "@/components/concept/ConceptSummary";
 import { KeyPointList } from "@/components/concept/KeyPointList";
 import { PointSourcesSheet } from "@/components/concept/PointSourcesSheet";
 import { RefreshNotice } from "@/components/concept/RefreshNotice";
-import { RelatedConcepts } from "@/components/concept/RelatedConcepts";
 import { SourceRow } from "@/components/concept/SourceRow";
 import { useConceptRefresh } from "@/components/concept/useConceptRefresh";
 import { StackScreen } from "@/components/layout/StackScreen";
@@ -56,8 +56,8 @@ export function ConceptPageView({ page, onOpenMenu }: { page: ConceptPage; onOpe
                             <RefreshNotice conceptId={page.id} status={refreshStatus} />
                             <KeyPointList page={page} onSelectPoint={pointSheet.openSheet} />
                             {page.summary !== "" && <ConceptSummary page={page} />}
-                            {page.relatedConcepts.length > 0 && <RelatedConcepts concepts={page.relatedConcepts} />}
-                            <SectionLabel label={t("concept.sources")} />
+                            <ConceptChips label={t("concept.related")} concepts={page.relatedConcepts} />
+                            <SectionLabel label={t("common.sources")} />
                         </View>
                     </View>
                 }

@@ -39,7 +39,7 @@ export function MergeConfirmationSheet({
                 target: target.title,
                 count: merged.sources.length,
             })}
-            confirmLabel={t("concept.merge.confirm")}
+            confirmLabel={t("common.merge")}
             onConfirm={confirmMerge}
         >
             {hasUserSummary && (

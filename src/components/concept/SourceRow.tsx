@@ -18,7 +18,7 @@ export function SourceRow({ source, hasSeparator, onOpen }: SourceRowProps): Rea
     const { articleId, sourceNumber, title, excerpt, corrections, originalLang, outputLang } = source;
     const { t } = useTranslation();
     const { openScreen } = useAppNavigation();
-    const { formatDay, formatLanguageName } = useFormatters();
+    const { formatDay, formatLanguageName, joinDetails } = useFormatters();
     const getOrigin = useArticleOrigin();
     const details = [
         getOrigin(source),
@@ -57,7 +57,7 @@ export function SourceRow({ source, hasSeparator, onOpen }: SourceRowProps): Rea
                     </View>
                 </View>
                 <AppText variant="metadata" color="foreground-muted">
-                    {details.join(t("concept.detailSeparator"))}
+                    {joinDetails(details)}
                 </AppText>
                 <AppText variant="excerpt" color="foreground-secondary" lang={outputLang} className="mt-0.5 pr-4">
                     {t("concept.quotation", { text: excerpt })}

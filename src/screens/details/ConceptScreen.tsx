@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 
 import { ConceptActionSheets } from "@/components/concept/ConceptActionSheets";
 import { ConceptPageView } from "@/components/concept/ConceptPageView";
-import { ConceptUnavailableState } from "@/components/concept/ConceptUnavailableState";
+import { HiddenConceptState } from "@/components/concept/HiddenConceptState";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ConceptSkeleton } from "@/components/skeletons/ConceptSkeleton";
+import { DeletedState } from "@/components/ui/DeletedState";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import { useSheet } from "@/hooks/useSheet";
 import type { RootScreenProps } from "@/models/navigation";
@@ -25,7 +26,7 @@ export function ConceptScreen({ route }: RootScreenProps<"Concept">): ReactNode 
     if (page === null || page.hidden) {
         return (
             <StackScreen>
-                <ConceptUnavailableState hiddenConcept={page} />
+                {page ? <HiddenConceptState concept={page} /> : <DeletedState namespace="concept" />}
             </StackScreen>
         );
     }

@@ -1,6 +1,7 @@
 import { createAvailabilityMonitor } from "@/domain/ai/createAvailabilityMonitor";
 import { createModelScheduler } from "@/domain/ai/createModelScheduler";
 import type { AppRuntime } from "@/domain/appRuntime";
+import { recoverRecordingDraft } from "@/domain/articles/recordingDraft";
 import { startBackgroundController } from "@/domain/background/startBackgroundController";
 import { createChatRunner } from "@/domain/chat/createChatRunner";
 import { completeFirstLaunch } from "@/domain/completeFirstLaunch";
@@ -38,6 +39,8 @@ async function createRuntime(services: Services): Promise<AppRuntime> {
     const modelScheduler = createModelScheduler(services.systemAI);
     const chatRunner = createChatRunner({ services, database, modelScheduler, availabilityMonitor });
     const worker = await startWorker({ services, database, modelScheduler, availabilityMonitor });
+    // The app must open on a full disk, so that the user can delete something.
+    await recoverRecordingDraft(database, services.files).catch(console.error);
     const inboxImporter = startInboxImporter({ services, database });
     const backgroundController = startBackgroundController({ services, worker, inboxImporter });
     const syncEngine = await startSyncEngine({ services, database });

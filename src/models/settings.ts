@@ -4,6 +4,9 @@ export const APPEARANCES = ["system", "light", "dark"] as const;
 
 export type Appearance = (typeof APPEARANCES)[number];
 
+/** A recording that has started and is neither saved nor discarded. */
+export type RecordingDraft = { sourceUri: string; title: string; spokenLang: string };
+
 /** Device-local preferences. They are not synced. */
 export type Settings = {
     firstLaunchDone: boolean;
@@ -15,6 +18,7 @@ export type Settings = {
     syncEnabled: boolean;
     /** The language pair for which the user dismissed the language banner. */
     dismissedLanguagePair: { deviceLang: string; generationLang: Language } | null;
+    recordingDraft: RecordingDraft | null;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -25,4 +29,5 @@ export const DEFAULT_SETTINGS: Settings = {
     appearance: "system",
     syncEnabled: false,
     dismissedLanguagePair: null,
+    recordingDraft: null,
 };

@@ -17,6 +17,7 @@ import { AppText } from "@/components/ui/AppText";
 import { useSheet } from "@/hooks/useSheet";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { LIMITS } from "@/models/limits";
+import { useSetRecordingDraftMutation } from "@/store/saveApi";
 
 const TIMER_STYLE: TextStyle = { fontSize: 64, lineHeight: 72, fontVariant: ["tabular-nums"] };
 
@@ -27,7 +28,8 @@ export function AudioCapture({ initialSpokenLang }: { initialSpokenLang: string 
     const createDatedTitle = useDatedTitle();
     const discardSheet = useSheet();
     const { saveFile, deleteTemporaryFile, errorMessage } = useFileSaver();
-    const { phase, durationSeconds, levels, hasStoppedAutomatically, ...recording } = useRecording();
+    const { phase, fileUri, durationSeconds, levels, hasStoppedAutomatically, ...recording } = useRecording();
+    const [setRecordingDraft] = useSetRecordingDraftMutation();
     const [spokenLang, setSpokenLang] = useState(initialSpokenLang);
     const [hasStartFailed, setHasStartFailed] = useState(false);
     const [isClosing, setIsClosing] = useState(false);
@@ -35,6 +37,7 @@ export function AudioCapture({ initialSpokenLang }: { initialSpokenLang: string 
     async function deleteAndClose(): Promise<void> {
         const { uri } = await recording.finishRecording();
         await deleteTemporaryFile(uri);
+        await setRecordingDraft(null);
         setIsClosing(true);
     }
 
@@ -55,6 +58,13 @@ export function AudioCapture({ initialSpokenLang }: { initialSpokenLang: string 
     }
 
     usePreventRemove(phase !== "idle" && !isClosing, () => !isSaving && discardSheet.openSheet());
+
+    const getTitle = useEffectEvent(() => createDatedTitle("audio"));
+    useEffect(() => {
+        if (fileUri !== null) {
+            setRecordingDraft({ sourceUri: fileUri, title: getTitle(), spokenLang });
+        }
+    }, [fileUri, spokenLang, setRecordingDraft]);
 
     const saveAutomatically = useEffectEvent(saveRecording);
     useEffect(() => {

@@ -174,3 +174,13 @@ describe("an article's attachment", () => {
         expect(await screen.findByText("The original file stays on the device that saved it.")).toBeOnTheScreen();
     });
 });
+
+test("saves a recording at the next launch when the app was terminated during it", async () => {
+    const { services } = await startRecording();
+    screen.unmount();
+    await (await startTestApp(services)).stopApp();
+
+    const { database } = await startTestApp(services);
+
+    expect(await selectRecords(database, "article", "")).toMatchObject([{ kind: "audio" }]);
+});

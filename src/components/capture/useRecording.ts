@@ -11,6 +11,9 @@ const SILENCE_DECIBELS = -50;
 /** Sixty minutes at this bit rate take 29 MB, which is within the file size limit. */
 const RECORDING_OPTIONS: RecordingOptions = {
     ...RecordingPresets.HIGH_QUALITY,
+    // An ADTS stream is playable when the app is terminated mid-recording. An unfinished MPEG-4 file is not.
+    extension: ".aac",
+    android: { outputFormat: "aac_adts", audioEncoder: "aac" },
     numberOfChannels: 1,
     bitRate: 64_000,
     isMeteringEnabled: true,
@@ -23,6 +26,8 @@ type FinishedRecording = { uri: string; durationSeconds: number };
 
 type Recording = {
     phase: RecordingPhase;
+    /** The file that is being written, or null before the recording starts. */
+    fileUri: string | null;
     durationSeconds: number;
     /** The latest input levels from 0 to 1, oldest first. */
     levels: number[];
@@ -43,7 +48,7 @@ export function useRecording(): Recording {
     const [levels, setLevels] = useState<number[]>(() => Array(LEVEL_COUNT).fill(0));
     const [hasSystemStopped, setHasSystemStopped] = useState(false);
     // After a media services reset, `recorder.uri` names a new, empty file.
-    const preparedUriRef = useRef<string | null>(null);
+    const [fileUri, setFileUri] = useState<string | null>(null);
     const resultRef = useRef<Promise<FinishedRecording> | null>(null);
 
     const pollRecorder = useEffectEvent(() => {
@@ -84,7 +89,7 @@ export function useRecording(): Recording {
     async function startRecording(): Promise<void> {
         if (phase === "idle") {
             await prepareRecorder(recorder);
-            preparedUriRef.current = recorder.uri;
+            setFileUri(recorder.uri);
         }
         // The native limit applies while JavaScript timers are suspended in the background.
         recorder.record({ forDuration: LIMITS.audioSeconds });
@@ -104,7 +109,7 @@ export function useRecording(): Recording {
         await recorder.stop().catch(console.error);
         await setAudioModeAsync({ allowsRecording: false }).catch(console.error);
         return {
-            uri: preparedUriRef.current ?? recorder.uri ?? "",
+            uri: fileUri ?? "",
             durationSeconds: Math.min(recordedSeconds, LIMITS.audioSeconds),
         };
     }
@@ -115,5 +120,14 @@ export function useRecording(): Recording {
     }
 
     const hasStoppedAutomatically = hasSystemStopped || durationSeconds >= LIMITS.audioSeconds;
-    return { phase, durationSeconds, levels, hasStoppedAutomatically, startRecording, pauseRecording, finishRecording };
+    return {
+        phase,
+        fileUri,
+        durationSeconds,
+        levels,
+        hasStoppedAutomatically,
+        startRecording,
+        pauseRecording,
+        finishRecording,
+    };
 }

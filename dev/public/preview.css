@@ -35,6 +35,11 @@ textarea:focus {
     scrollbar-width: none;
 }
 
+/* Tailwind's base styles would override placeholderTextColor, which react-native-web passes in this property. */
+::placeholder {
+    color: var(--placeholderTextColor) !important;
+}
+
 /* A native multiline text input grows with its content. */
 textarea {
     field-sizing: content;

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import { Button } from "@/components/controls/Button";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { AppRowIllustration } from "@/components/share/AppRowIllustration";
@@ -10,6 +11,7 @@ import { SavedIllustration } from "@/components/share/SavedIllustration";
 import { ShareButtonIllustration } from "@/components/share/ShareButtonIllustration";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 const STEPS = [
     { key: "share", Illustration: ShareButtonIllustration },
@@ -20,6 +22,7 @@ const STEPS = [
 /** The illustrated guide to saving from other apps. */
 export function ShareGuideScreen(): ReactNode {
     const { t } = useTranslation();
+    const { goBack } = useAppNavigation();
     return (
         <StackScreen title={t("share.guide.title")}>
             <ScrollContent>
@@ -43,6 +46,7 @@ export function ShareGuideScreen(): ReactNode {
                         message={t("share.guide.safariTip.message")}
                     />
                 )}
+                <Button label={t("common.done")} onPress={goBack} />
             </ScrollContent>
         </StackScreen>
     );

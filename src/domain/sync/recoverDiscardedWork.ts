@@ -1,4 +1,4 @@
-import { listCitedArticleIds } from "@/domain/concepts/conceptContent";
+import { getUserWrittenContent, listCitedArticleIds } from "@/domain/concepts/conceptContent";
 import type { MergeOutcome } from "@/domain/sync/listRepairs";
 import type { Concept } from "@/models/concept";
 import type { Tag } from "@/models/tag";
@@ -63,7 +63,9 @@ async function recoverAutomaticMerge(
     }
     const target = await findRecord(transaction, type, discarded.mergedInto);
     if (target?.mergedInto === null && target.userUpdatedAt === 0) {
-        await updateRecord(transaction, type, target.id, { mergedInto: kept.id }, "system");
+        // A merged concept has no sources, so it must not keep the points and the summary generated from them.
+        const content = "keyPoints" in target ? getUserWrittenContent(target) : {};
+        await updateRecord(transaction, type, target.id, { ...content, mergedInto: kept.id }, "system");
         await addPendingRepairs(transaction, [{ kind: type, recordId: target.id }]);
     }
 }

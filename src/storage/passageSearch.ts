@@ -43,8 +43,8 @@ export function listMatchingPassages(
     globPattern: string,
 ): Promise<MatchingPassage[]> {
     return queryable.selectRows(
-        `SELECT id, isTranslation FROM passages CROSS JOIN passageIndex ON passageIndex.rowid = id
-         WHERE id >= ? AND id < ? AND ' ' || iif(id % ${PASSAGE_ID_STRIDE} = 0, title, body) || ' ' GLOB ?
+        `SELECT id, isTranslation FROM passages
+         WHERE id >= ? AND id < ? AND ' ' || iif(id % ${PASSAGE_ID_STRIDE} = 0, titleTokens, bodyTokens) || ' ' GLOB ?
          ORDER BY id`,
         [titlePassageId, titlePassageId + PASSAGE_ID_STRIDE, globPattern],
     );
@@ -53,12 +53,12 @@ export function listMatchingPassages(
 /** Returns the text passages with the best BM25 scores, best first. */
 export function rankPassages(queryable: Queryable, matchExpression: string, limit: number): Promise<RankedPassage[]> {
     return queryable.selectRows(
-        `SELECT id, id / ${PASSAGE_ID_STRIDE} AS articleNumber, score, title || ' ' || body AS tokens
+        `SELECT id, id / ${PASSAGE_ID_STRIDE} AS articleNumber, score, titleTokens || ' ' || bodyTokens AS tokens
          FROM (
              SELECT rowid AS id, -bm25(passageIndex, ${TITLE_WEIGHT}, ${BODY_WEIGHT}) AS score FROM passageIndex
              WHERE passageIndex MATCH ? AND rowid % ${PASSAGE_ID_STRIDE} <> 0
              ORDER BY score DESC LIMIT ?
-         ) CROSS JOIN passageIndex ON passageIndex.rowid = id
+         ) CROSS JOIN passages USING (id)
          ORDER BY score DESC, id`,
         [matchExpression, limit],
     );

@@ -72,14 +72,16 @@ export async function getPassageChecksums(queryable: Queryable, titlePassageId: 
 /** Stores passages and their index entries. */
 export async function insertPassages(transaction: Transaction, rows: PassageRow[]): Promise<void> {
     await transaction.runStatement(
-        `INSERT INTO passages (id, checksum, isTranslation, codePointOffset, codePointCount)
-         VALUES ${rows.map(() => "(?, ?, ?, ?, ?)").join(", ")}`,
+        `INSERT INTO passages (id, checksum, isTranslation, codePointOffset, codePointCount, titleTokens, bodyTokens)
+         VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?, ?)").join(", ")}`,
         rows.flatMap((row) => [
             row.id,
             row.checksum,
             Number(row.isTranslation),
             row.codePointOffset,
             row.codePointCount,
+            row.titleTokens,
+            row.bodyTokens,
         ]),
     );
     await transaction.runStatement(
@@ -88,7 +90,7 @@ export async function insertPassages(transaction: Transaction, rows: PassageRow[
     );
 }
 
-/** Deletes passages and erases their index entries. */
+/** Deletes passages and their index entries. */
 export async function deletePassages(transaction: Transaction, passageIds: number[]): Promise<void> {
     if (passageIds.length === 0) {
         return;

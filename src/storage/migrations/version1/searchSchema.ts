@@ -1,5 +1,3 @@
-// passageIndex stores its tokens, because secure-delete needs them to erase a row's entries. A contentless table
-// only marks the row as deleted, and the words of a deleted article would stay in the file until a later merge.
 export const SEARCH_SCHEMA = `
     CREATE TABLE indexedArticles (
         articleNumber INTEGER PRIMARY KEY,
@@ -12,9 +10,13 @@ export const SEARCH_SCHEMA = `
         checksum INTEGER NOT NULL,
         isTranslation INTEGER NOT NULL,
         codePointOffset INTEGER NOT NULL,
-        codePointCount INTEGER NOT NULL
+        codePointCount INTEGER NOT NULL,
+        -- Snippets and the ranking for chat read the tokens, which a contentless index does not return.
+        titleTokens TEXT NOT NULL,
+        bodyTokens TEXT NOT NULL
     ) STRICT;
 
-    CREATE VIRTUAL TABLE passageIndex USING fts5 (title, body, tokenize = "ascii tokenchars '+#%'", prefix = '1');
-    INSERT INTO passageIndex (passageIndex, rank) VALUES ('secure-delete', 1);
+    CREATE VIRTUAL TABLE passageIndex USING fts5 (
+        title, body, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '+#%'", prefix = '1'
+    );
 `;

@@ -2,14 +2,12 @@ import type { Tombstone } from "@/models/record";
 import type { RecordType } from "@/models/recordTypes";
 import { BATCH_BYTE_LIMIT, BATCH_RECORD_LIMIT, type LiveVersion, type RecordVersion } from "@/models/recordVersion";
 import type { Queryable, Transaction } from "@/storage/database";
-import { encodeFieldValue, getFieldNames, getTableName } from "@/storage/recordRows";
-import { selectRecords } from "@/storage/records";
+import { deleteRecordRows, getFieldNames, getTableName, insertRecordRows } from "@/storage/recordRows";
+import { findRecords, selectRecords } from "@/storage/records";
 import { listTombstones, removeTombstones, saveTombstones } from "@/storage/tombstones";
 
 // Sync and backup read and write whole versions in batches. Unlike records.ts, these functions stamp nothing, write
 // no outbox entry and report no change.
-
-const ID_IN_LIST = "id IN (SELECT value FROM json_each(?))";
 
 /** Returns the record or the tombstone of each of `ids` that has one. */
 export async function findVersions(
@@ -17,7 +15,7 @@ export async function findVersions(
     type: RecordType,
     ids: string[],
 ): Promise<Map<string, RecordVersion>> {
-    const records = await selectRecords(queryable, type, `WHERE ${ID_IN_LIST}`, [JSON.stringify(ids)]);
+    const records = await findRecords(queryable, type, ids);
     const tombstones = records.length < ids.length ? await listTombstones(queryable, type, ids) : [];
     const versions: RecordVersion[] = [
         ...records.map((record) => ({ type, deleted: false, record }) as LiveVersion),
@@ -83,19 +81,13 @@ async function upsertRecords(
     records: (Record<string, unknown> & { id: string })[],
 ): Promise<void> {
     const fieldNames = getFieldNames(type);
-    const rowPlaceholders = `(${fieldNames.map(() => "?").join(", ")})`;
     const assignments = fieldNames.filter((name) => name !== "id").map((name) => `${name} = excluded.${name}`);
     await removeTombstones(
         transaction,
         type,
         records.map((record) => record.id),
     );
-    await transaction.runStatement(
-        `INSERT INTO ${getTableName(type)} (${fieldNames.join(", ")})
-         VALUES ${records.map(() => rowPlaceholders).join(", ")}
-         ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}`,
-        records.flatMap((record) => fieldNames.map((fieldName) => encodeFieldValue(record[fieldName]))),
-    );
+    await insertRecordRows(transaction, type, records, `ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}`);
 }
 
 async function replaceWithTombstones(
@@ -103,8 +95,10 @@ async function replaceWithTombstones(
     type: RecordType,
     tombstones: Tombstone[],
 ): Promise<void> {
-    await transaction.runStatement(`DELETE FROM ${getTableName(type)} WHERE ${ID_IN_LIST}`, [
-        JSON.stringify(tombstones.map((tombstone) => tombstone.id)),
-    ]);
+    await deleteRecordRows(
+        transaction,
+        type,
+        tombstones.map((tombstone) => tombstone.id),
+    );
     await saveTombstones(transaction, type, tombstones);
 }

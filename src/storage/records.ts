@@ -3,10 +3,20 @@ import type { EntityChange, RecordByType, RecordType } from "@/models/recordType
 import type { SqlValue } from "@/models/sqliteDriver";
 import type { Queryable, Transaction } from "@/storage/database";
 import { addOutboxEntries } from "@/storage/outbox";
-import { decodeRecordRow, encodeFieldValue, getFieldNames, getTableName, type SqlRow } from "@/storage/recordRows";
+import {
+    decodeRecordRow,
+    deleteRecordRows,
+    encodeFieldValue,
+    getHeaderColumns,
+    getParentIds,
+    getTableName,
+    insertRecordRows,
+    type RecordHeader,
+    type SqlRow,
+} from "@/storage/recordRows";
 import { removeTombstones, saveTombstones } from "@/storage/tombstones";
 
-// Every local change to a synced record goes through insertRecord, updateRecord or deleteRecord. They stamp the
+// Every local change to a synced record goes through the insert, update and delete functions here. They stamp the
 // record, write its outbox entry and report the change in the caller's transaction.
 
 type Timestamps = Pick<BaseRecord, "updatedAt" | "userUpdatedAt">;
@@ -18,8 +28,6 @@ type TimestampField = keyof Timestamps | keyof ContentTimestamps;
 export type NewRecord<Type extends RecordType> = Omit<RecordByType[Type], TimestampField> & { id: string };
 
 export type RecordChanges<Type extends RecordType> = Partial<Omit<RecordByType[Type], TimestampField | "id">>;
-
-const PARENT_ID_FIELDS = ["articleId", "conceptId", "tagId", "threadId", "fromId", "toId"];
 
 const ARTICLE_TITLE_FIELDS = ["title", "originalTitle", "titleOrigin"];
 
@@ -45,6 +53,15 @@ export async function findRecord<Type extends RecordType>(
     return record ?? null;
 }
 
+/** Returns those of the records with `ids` that exist. */
+export function findRecords<Type extends RecordType>(
+    queryable: Queryable,
+    type: Type,
+    ids: string[],
+): Promise<RecordByType[Type][]> {
+    return selectRecords(queryable, type, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]);
+}
+
 /** Inserts a record. When its ID has a tombstone, the record replaces it and is stamped later. */
 export async function insertRecord<Type extends RecordType>(
     transaction: Transaction,
@@ -52,15 +69,29 @@ export async function insertRecord<Type extends RecordType>(
     fields: NewRecord<Type>,
     origin: ChangeOrigin,
 ): Promise<RecordByType[Type]> {
-    const [tombstone = null] = await removeTombstones(transaction, type, [fields.id]);
-    const record = stampFields(type, fields, getNextTimestamps(transaction, tombstone, origin));
-    const fieldNames = getFieldNames(type);
-    await transaction.runStatement(
-        `INSERT INTO ${getTableName(type)} (${fieldNames.join(", ")}) VALUES (${fieldNames.map(() => "?").join(", ")})`,
-        fieldNames.map((fieldName) => encodeFieldValue(record[fieldName])),
-    );
-    await publishChange(transaction, { type, id: fields.id, operation: "insert", parentIds: getParentIds(record) });
+    const [record] = await insertRecords(transaction, type, [fields], origin);
     return record as RecordByType[Type];
+}
+
+/** Inserts records with distinct IDs as `insertRecord` does, without a statement for each. */
+export async function insertRecords<Type extends RecordType>(
+    transaction: Transaction,
+    type: Type,
+    newRecords: NewRecord<Type>[],
+    origin: ChangeOrigin,
+): Promise<RecordByType[Type][]> {
+    if (newRecords.length === 0) {
+        return [];
+    }
+    const tombstones = await removeTombstones(transaction, type, listIds(newRecords));
+    const tombstonesById = new Map(tombstones.map((tombstone) => [tombstone.id, tombstone]));
+    const records = newRecords.map((fields) => {
+        const timestamps = getNextTimestamps(transaction, tombstonesById.get(fields.id) ?? null, origin);
+        return stampFields(type, fields, timestamps) as RecordByType[Type];
+    });
+    await insertRecordRows(transaction, type, records);
+    await publishChanges(transaction, type, "insert", records);
+    return records;
 }
 
 /** Applies `changes` to an existing record and stamps it. A field whose value is undefined is left unchanged. */
@@ -81,41 +112,42 @@ export async function updateRecord<Type extends RecordType>(
         `UPDATE ${getTableName(type)} SET ${assignments.map(([fieldName]) => `${fieldName} = ?`).join(", ")} WHERE id = ?`,
         [...assignments.map(([, value]) => encodeFieldValue(value)), id],
     );
-    await publishChange(transaction, { type, id, operation: "update", parentIds: getParentIds(header) });
+    await publishChanges(transaction, type, "update", [header]);
 }
 
 /** Replaces a record with its tombstone. Does nothing when the record does not exist. */
-export async function deleteRecord(
+export function deleteRecord(
     transaction: Transaction,
     type: RecordType,
     id: string,
     origin: ChangeOrigin,
 ): Promise<void> {
-    const header = await findRecordHeader(transaction, type, id);
-    if (!header) {
-        return;
-    }
-    await transaction.runStatement(`DELETE FROM ${getTableName(type)} WHERE id = ?`, [id]);
-    await saveTombstones(transaction, type, [
-        { id, mergedInto: null, ...getNextTimestamps(transaction, header, origin) },
-    ]);
-    await publishChange(transaction, { type, id, operation: "delete", parentIds: getParentIds(header) });
+    return deleteRecords(transaction, type, [id], origin);
 }
 
-/** Returns the IDs of the records that `record` refers to. */
-export function getParentIds(record: Record<string, unknown>): string[] {
-    return PARENT_ID_FIELDS.map((fieldName) => record[fieldName]).filter((value) => typeof value === "string");
+/** Deletes records as `deleteRecord` does, without a statement for each. */
+export async function deleteRecords(
+    transaction: Transaction,
+    type: RecordType,
+    ids: string[],
+    origin: ChangeOrigin,
+): Promise<void> {
+    const headers = ids.length === 0 ? [] : await deleteRecordRows(transaction, type, ids);
+    if (headers.length === 0) {
+        return;
+    }
+    const tombstones = headers.map((header) => ({
+        id: header.id,
+        mergedInto: null,
+        ...getNextTimestamps(transaction, header, origin),
+    }));
+    await saveTombstones(transaction, type, tombstones);
+    await publishChanges(transaction, type, "delete", headers);
 }
 
 /** Reads the timestamps and parent IDs of a record without its content. */
-export function findRecordHeader(
-    queryable: Queryable,
-    type: RecordType,
-    id: string,
-): Promise<(Timestamps & SqlRow) | null> {
-    const parentIdFields = getFieldNames(type).filter((fieldName) => PARENT_ID_FIELDS.includes(fieldName));
-    const columnNames = ["updatedAt", "userUpdatedAt", ...parentIdFields];
-    return queryable.selectFirstRow(`SELECT ${columnNames.join(", ")} FROM ${getTableName(type)} WHERE id = ?`, [id]);
+export function findRecordHeader(queryable: Queryable, type: RecordType, id: string): Promise<RecordHeader | null> {
+    return queryable.selectFirstRow(`SELECT ${getHeaderColumns(type)} FROM ${getTableName(type)} WHERE id = ?`, [id]);
 }
 
 /** Returns timestamps that are later than `previous`, even when the clock is behind. */
@@ -149,7 +181,18 @@ function getContentTimestamps(fields: object, { updatedAt, userUpdatedAt }: Time
     };
 }
 
-async function publishChange(transaction: Transaction, change: EntityChange & { type: RecordType }): Promise<void> {
-    await addOutboxEntries(transaction, { type: change.type, deleted: change.operation === "delete" }, [change.id]);
-    transaction.reportChange(change);
+async function publishChanges(
+    transaction: Transaction,
+    type: RecordType,
+    operation: EntityChange["operation"],
+    records: BaseRecord[],
+): Promise<void> {
+    await addOutboxEntries(transaction, { type, deleted: operation === "delete" }, listIds(records));
+    for (const record of records) {
+        transaction.reportChange({ type, id: record.id, operation, parentIds: getParentIds(record) });
+    }
+}
+
+function listIds(records: { id: string }[]): string[] {
+    return records.map(({ id }) => id);
 }

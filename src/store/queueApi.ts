@@ -10,7 +10,7 @@ import { countUnorganizedFailedArticles, findJobSubjectTitle, listQueueFailures 
 import { baseApi, createQueryFn } from "@/store/baseApi";
 import { getAnyChangeTag, getEntityTag } from "@/store/cacheTags";
 
-const queueApi = baseApi.injectEndpoints({
+export const queueApi = baseApi.injectEndpoints({
     endpoints: (build) => ({
         getQueueCounts: build.query<QueueCounts, void>({
             queryFn: createQueryFn(({ database }) => getQueueCounts(database)),

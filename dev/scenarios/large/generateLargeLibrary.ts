@@ -19,7 +19,7 @@ import {
 /** The concept that the newest 500 articles feed. */
 export const HUB_CONCEPT_ID = "hub-concept";
 
-const HUB_CONCEPT = { id: HUB_CONCEPT_ID, title: "Climate adaptation" };
+export const HUB_CONCEPT = { id: HUB_CONCEPT_ID, title: "Climate adaptation" };
 const HUB_SOURCE_COUNT = 500;
 const PARAGRAPH_COUNT = 2;
 /** About 95,000 characters, which is just below the limit of organized text. */
@@ -32,9 +32,14 @@ type ArticlePlan = { id: string; index: number; text: string; sources: SourcePla
 /**
  * Fills an empty database with `articleCount` organized articles ("article-0" is the newest, and is very long), as many
  * concepts ("concept-0" and so on) and the hub concept. It writes the records directly, without jobs or model calls.
+ * `createParagraphs` returns the text that precedes an article's cited sentences.
  */
-export async function generateLargeLibrary(database: Database, articleCount: number): Promise<void> {
-    const articles = Array.from({ length: articleCount }, (_, index) => planArticle(index));
+export async function generateLargeLibrary(
+    database: Database,
+    articleCount: number,
+    createParagraphs = createFillerParagraphs,
+): Promise<void> {
+    const articles = Array.from({ length: articleCount }, (_, index) => planArticle(index, createParagraphs(index)));
     await database.runTransaction(async (transaction) => {
         const { deviceId } = await getSettings(transaction);
         for (const article of articles) {
@@ -46,8 +51,13 @@ export async function generateLargeLibrary(database: Database, articleCount: num
     });
 }
 
+function createFillerParagraphs(articleIndex: number): string[] {
+    const paragraphCount = articleIndex === 0 ? LONG_ARTICLE_PARAGRAPH_COUNT : PARAGRAPH_COUNT;
+    return Array.from({ length: paragraphCount }, (_, offset) => createFillerParagraph(articleIndex + offset));
+}
+
 /** Articles 2n and 2n + 1 both feed concepts 2n and 2n + 1. The cited sentences end the text. */
-function planArticle(index: number): ArticlePlan {
+function planArticle(index: number, paragraphs: string[]): ArticlePlan {
     const id = `article-${index}`;
     const partnerIndex = index % 2 === 0 ? index + 1 : index - 1;
     const concepts = [
@@ -57,13 +67,11 @@ function planArticle(index: number): ArticlePlan {
         })),
         ...(index < HUB_SOURCE_COUNT ? [HUB_CONCEPT] : []),
     ];
-    const paragraphCount = index === 0 ? LONG_ARTICLE_PARAGRAPH_COUNT : PARAGRAPH_COUNT;
-    const paragraphs = Array.from({ length: paragraphCount }, (_, offset) => createFillerParagraph(index + offset));
     const sources = concepts.map((concept, offset) => ({
         articleId: id,
         concept,
         excerpt: createTopicSentence(concept.title, index + offset * 4),
-        blockIndex: paragraphCount + offset,
+        blockIndex: paragraphs.length + offset,
     }));
     return { id, index, sources, text: [...paragraphs, ...sources.map(({ excerpt }) => excerpt)].join("\n\n") };
 }

@@ -4,7 +4,7 @@ import type { Priority } from "@/models/job";
 import type { Transaction } from "@/storage/database";
 import { saveJobResult } from "@/storage/jobResults";
 import { enqueueArticleJob } from "@/storage/jobs";
-import { insertRecord, type NewRecord } from "@/storage/records";
+import { insertRecords, type NewRecord } from "@/storage/records";
 import { getSettings } from "@/storage/settings";
 import { normalizeUrl } from "@/utils/url/normalizeUrl";
 
@@ -27,11 +27,31 @@ type QueuedArticleInput = {
     priority?: Priority;
 };
 
+type IdentifiedInput = QueuedArticleInput & { id: string };
+
 /** Writes a queued article and its job, and returns the article's ID. */
 export async function insertQueuedArticle(transaction: Transaction, input: QueuedArticleInput): Promise<string> {
+    const id = input.id ?? transaction.createId();
+    await insertQueuedArticles(transaction, [{ ...input, id }]);
+    return id;
+}
+
+/** Writes queued articles and their jobs. */
+export async function insertQueuedArticles(transaction: Transaction, inputs: IdentifiedInput[]): Promise<void> {
     const { deviceId } = await getSettings(transaction);
-    const article: NewRecord<"article"> = {
-        id: input.id ?? transaction.createId(),
+    const articles = inputs.map((input) => createQueuedArticle(input, deviceId, transaction.timestamp));
+    await insertRecords(transaction, "article", articles, "user");
+    for (const { id, priority, createdAt, html } of inputs) {
+        const jobId = await enqueueArticleJob(transaction, id, { priority, createdAt });
+        if (html) {
+            await saveJobResult(transaction, jobId, "sharedHtml", html);
+        }
+    }
+}
+
+function createQueuedArticle(input: IdentifiedInput, deviceId: string, timestamp: number): NewRecord<"article"> {
+    return {
+        id: input.id,
         kind: input.kind,
         ...getInitialTitle(input),
         originalTitle: null,
@@ -46,20 +66,11 @@ export async function insertQueuedArticle(transaction: Transaction, input: Queue
         errorCode: null,
         organizedCharacterCount: null,
         processingDeviceId: deviceId,
-        createdAt: input.createdAt ?? transaction.timestamp,
+        createdAt: input.createdAt ?? timestamp,
         summaryPoints: [],
         originalText: input.text ?? "",
         translatedText: null,
     };
-    await insertRecord(transaction, "article", article, "user");
-    const jobId = await enqueueArticleJob(transaction, article.id, {
-        priority: input.priority,
-        createdAt: article.createdAt,
-    });
-    if (input.html) {
-        await saveJobResult(transaction, jobId, "sharedHtml", input.html);
-    }
-    return article.id;
 }
 
 function getInitialTitle(input: QueuedArticleInput): Pick<Article, "title" | "titleOrigin"> {

@@ -3,7 +3,7 @@ import { getJoinRecordId } from "@/models/record";
 import { listConceptLinks, listOverlappingConceptIds } from "@/storage/conceptLinks";
 import { getNextSourceOrdinal, listSourcesByConcept } from "@/storage/conceptSources";
 import type { Transaction } from "@/storage/database";
-import { deleteRecord, findRecordHeader, insertRecord, updateRecord } from "@/storage/records";
+import { deleteRecords, findRecords, insertRecords, updateRecord } from "@/storage/records";
 
 /** Moves the sources and links of one concept to another, and returns the articles that the target gained. */
 export async function moveConceptRelations(
@@ -32,25 +32,24 @@ export async function moveConceptRelations(
 }
 
 async function moveSources(transaction: Transaction, mergedConceptId: string, conceptId: string): Promise<Set<string>> {
-    const firstOrdinal = await getNextSourceOrdinal(transaction, conceptId);
-    const movedArticleIds = new Set<string>();
-    for (const source of await listSourcesByConcept(transaction, mergedConceptId)) {
-        const { articleId, blockIndex, excerpt } = source;
-        const id = getJoinRecordId(conceptId, articleId);
-        await deleteRecord(transaction, "conceptSource", source.id, "system");
-        if (await findRecordHeader(transaction, "conceptSource", id)) {
-            // Without a new timestamp, opposite merges on two devices would each delete one of the two records.
-            await updateRecord(transaction, "conceptSource", id, {}, "system");
-            continue;
-        }
-        const ordinal = firstOrdinal + movedArticleIds.size;
-        await insertRecord(
-            transaction,
-            "conceptSource",
-            { id, conceptId, articleId, ordinal, blockIndex, excerpt },
-            "system",
-        );
-        movedArticleIds.add(articleId);
+    const sources = await listSourcesByConcept(transaction, mergedConceptId);
+    const targetSourceIds = sources.map(({ articleId }) => getJoinRecordId(conceptId, articleId));
+    const sharedSources = await findRecords(transaction, "conceptSource", targetSourceIds);
+    for (const { id } of sharedSources) {
+        // Without a new timestamp, opposite merges on two devices would each delete one of the two records.
+        await updateRecord(transaction, "conceptSource", id, {}, "system");
     }
-    return movedArticleIds;
+
+    const sharedArticleIds = new Set(sharedSources.map(({ articleId }) => articleId));
+    const firstOrdinal = await getNextSourceOrdinal(transaction, conceptId);
+    const movedSources = sources
+        .filter(({ articleId }) => !sharedArticleIds.has(articleId))
+        .map(({ articleId, blockIndex, excerpt }, index) => {
+            const id = getJoinRecordId(conceptId, articleId);
+            return { id, conceptId, articleId, ordinal: firstOrdinal + index, blockIndex, excerpt };
+        });
+    const sourceIds = sources.map(({ id }) => id);
+    await deleteRecords(transaction, "conceptSource", sourceIds, "system");
+    await insertRecords(transaction, "conceptSource", movedSources, "system");
+    return new Set(movedSources.map(({ articleId }) => articleId));
 }

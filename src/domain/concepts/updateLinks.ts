@@ -8,7 +8,7 @@ import {
     type PairState,
 } from "@/storage/conceptLinks";
 import type { Queryable, Transaction } from "@/storage/database";
-import { deleteRecord, insertRecord, updateRecord } from "@/storage/records";
+import { deleteRecords, insertRecords, updateRecord, type NewRecord } from "@/storage/records";
 
 const MIN_SHARED_SOURCE_COUNT = 2;
 
@@ -43,19 +43,23 @@ export async function updateLinks(
     getProposingArticleIds: (pair: PairState) => string[] | Promise<string[]>,
 ): Promise<void> {
     const distinctConceptPairs = pairs.filter(({ fromId, toId }) => fromId !== toId);
+    const newLinks: NewRecord<"conceptLink">[] = [];
+    const obsoleteLinkIds: string[] = [];
     for (const pair of await listPairStates(transaction, distinctConceptPairs)) {
         const { fromId, toId } = pair;
         const id = getJoinRecordId(fromId, toId);
         const proposedByArticleIds = [...new Set(await getProposingArticleIds(pair))].sort();
         const qualifies = proposedByArticleIds.length > 0 || pair.sharedSourceCount >= MIN_SHARED_SOURCE_COUNT;
         if (qualifies && !pair.isLinked) {
-            await insertRecord(transaction, "conceptLink", { id, fromId, toId, proposedByArticleIds }, "system");
+            newLinks.push({ id, fromId, toId, proposedByArticleIds });
         } else if (!qualifies && pair.isLinked) {
-            await deleteRecord(transaction, "conceptLink", id, "system");
+            obsoleteLinkIds.push(id);
         } else if (proposedByArticleIds.join() !== pair.proposedByArticleIds.join()) {
             await updateRecord(transaction, "conceptLink", id, { proposedByArticleIds }, "system");
         }
     }
+    await insertRecords(transaction, "conceptLink", newLinks, "system");
+    await deleteRecords(transaction, "conceptLink", obsoleteLinkIds, "system");
 }
 
 /** Updates the links that depend on one article, after its sources were written. */
@@ -78,7 +82,6 @@ export async function updateArticleLinks(
 
 /** Deletes every link of a concept. */
 export async function deleteConceptLinks(transaction: Transaction, conceptId: string): Promise<void> {
-    for (const link of await listConceptLinks(transaction, conceptId)) {
-        await deleteRecord(transaction, "conceptLink", link.id, "system");
-    }
+    const linkIds = (await listConceptLinks(transaction, conceptId)).map(({ id }) => id);
+    await deleteRecords(transaction, "conceptLink", linkIds, "system");
 }

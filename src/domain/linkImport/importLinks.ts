@@ -1,4 +1,4 @@
-import { insertQueuedArticle } from "@/domain/articles/insertQueuedArticle";
+import { insertQueuedArticles } from "@/domain/articles/insertQueuedArticle";
 import type { TaskControls } from "@/domain/reportProgress";
 import { addTagsByName } from "@/domain/tags/addTagsByName";
 import { PRIORITIES } from "@/models/job";
@@ -36,17 +36,23 @@ async function insertNewLinks(transaction: Transaction, links: ImportedLink[]): 
         transaction,
         links.map((link) => link.normalizedUrl),
     );
-    const newLinks = links.filter((link) => !savedUrls.has(link.normalizedUrl));
-    for (const link of newLinks) {
-        const articleId = await insertQueuedArticle(transaction, {
+    const newLinks = links
+        .filter((link) => !savedUrls.has(link.normalizedUrl))
+        .map((link) => ({ ...link, articleId: transaction.createId() }));
+    await insertQueuedArticles(
+        transaction,
+        newLinks.map((link) => ({
+            id: link.articleId,
             kind: "url",
             sourceUrl: link.url,
             title: link.title,
             titleOrigin: "source",
             createdAt: Math.min(link.savedAt ?? transaction.timestamp, transaction.timestamp),
             priority: PRIORITIES.bulk,
-        });
-        await addTagsByName(transaction, articleId, link.tagNames);
+        })),
+    );
+    for (const { articleId, tagNames } of newLinks) {
+        await addTagsByName(transaction, articleId, tagNames);
     }
     return newLinks.length;
 }

@@ -9,7 +9,7 @@ import { hasSources } from "@/storage/conceptSources";
 import type { Transaction } from "@/storage/database";
 import { addOutboxEntries, listUnpushedIds, removeOutboxEntries } from "@/storage/outbox";
 import { addConceptRepairsForArticles, addPendingRepairs } from "@/storage/pendingRepairs";
-import { getParentIds } from "@/storage/records";
+import { getParentIds } from "@/storage/recordRows";
 import { findVersions, saveVersions } from "@/storage/recordVersions";
 
 /**

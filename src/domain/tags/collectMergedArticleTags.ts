@@ -1,4 +1,4 @@
-import { moveArticleTagRecord } from "@/domain/tags/moveArticleTagRecord";
+import { moveArticleTagRecords } from "@/domain/tags/moveArticleTagRecords";
 import type { ChangeOrigin } from "@/models/record";
 import { listArticleTagRecordsByTag } from "@/storage/articleTags";
 import type { Transaction } from "@/storage/database";
@@ -11,8 +11,7 @@ export async function collectMergedArticleTags(
     origin: ChangeOrigin,
 ): Promise<void> {
     for (const mergedTagId of await listMergedTagIds(transaction, targetTagId)) {
-        for (const articleTag of await listArticleTagRecordsByTag(transaction, mergedTagId)) {
-            await moveArticleTagRecord(transaction, articleTag, { tagId: targetTagId }, origin);
-        }
+        const articleTags = await listArticleTagRecordsByTag(transaction, mergedTagId);
+        await moveArticleTagRecords(transaction, articleTags, { tagId: targetTagId }, origin);
     }
 }

@@ -1,4 +1,4 @@
-import { moveArticleTagRecord } from "@/domain/tags/moveArticleTagRecord";
+import { moveArticleTagRecords } from "@/domain/tags/moveArticleTagRecords";
 import { listArticleTagRecordsByArticle } from "@/storage/articleTags";
 import type { Transaction } from "@/storage/database";
 import { moveShareReceipts } from "@/storage/shareReceipts";
@@ -9,8 +9,7 @@ export async function moveArticleTags(
     fromArticleId: string,
     toArticleId: string,
 ): Promise<void> {
-    for (const articleTag of await listArticleTagRecordsByArticle(transaction, fromArticleId)) {
-        await moveArticleTagRecord(transaction, articleTag, { articleId: toArticleId }, "system");
-    }
+    const articleTags = await listArticleTagRecordsByArticle(transaction, fromArticleId);
+    await moveArticleTagRecords(transaction, articleTags, { articleId: toArticleId }, "system");
     await moveShareReceipts(transaction, fromArticleId, toArticleId);
 }

@@ -11,9 +11,14 @@ export async function scrollToPosition(
     { rowIndex, fraction }: ReaderPosition,
 ): Promise<void> {
     // A row's height is an estimate until the row has been rendered, so the first scroll only brings it into view.
-    await list.scrollToIndex({ index: rowIndex, viewOffset: -READING_LINE_OFFSET });
-    const rowHeight = list.getLayout(rowIndex)?.height ?? 0;
-    await list.scrollToIndex({ index: rowIndex, viewOffset: rowHeight * fraction - READING_LINE_OFFSET });
+    // `animated` defaults to true, and an animation would measure the rows on the way and so move the target.
+    await list.scrollToIndex({ index: rowIndex, viewOffset: -READING_LINE_OFFSET, animated: false });
+    const layout = list.getLayout(rowIndex);
+    if (layout) {
+        // Unlike scrollToIndex, this reaches into the bottom padding, which lifts the last row above the home bar.
+        const offset = list.getFirstItemOffset() + layout.y + layout.height * fraction - READING_LINE_OFFSET;
+        list.scrollToOffset({ offset, animated: false });
+    }
 }
 
 /** Returns the position on the reading line, or null while the header is there. */

@@ -4,6 +4,8 @@ import { getNameKey } from "@/domain/concepts/getNameKey";
 import type { Concept, ConceptNames } from "@/models/concept";
 import type { Language } from "@/models/language";
 import { listNameMatches } from "@/storage/conceptNames";
+import { listSourcesByConcept } from "@/storage/conceptSources";
+import { listCorrections } from "@/storage/corrections";
 import type { Queryable, Transaction } from "@/storage/database";
 import { getSettings } from "@/storage/settings";
 
@@ -12,23 +14,25 @@ const MAX_ALIAS_COUNT = 12;
 
 /**
  * Adds the names under which an article mentions `concept` to its aliases. A source in the generation language also
- * moves a concept of another language to that language and title.
+ * moves a concept of another language to that language and title, and a corrected only source retitles its concept.
  */
 export async function adoptProposedNames(
     transaction: Transaction,
     concept: Concept,
     proposal: ConceptNames,
-    outputLang: Language,
+    { articleId, outputLang }: { articleId: string; outputLang: Language },
 ): Promise<Concept> {
     const { generationLang } = await getSettings(transaction);
-    const changesLanguage =
-        outputLang !== concept.lang && outputLang === generationLang && canRetitle(concept, proposal);
+    const adoptsTitle =
+        outputLang === generationLang &&
+        canRetitle(concept, proposal) &&
+        (outputLang !== concept.lang || (await isCorrectedOnlySource(transaction, concept.id, articleId)));
     const unusedNames = await selectUnusedNames(transaction, concept.id, [proposal.title, ...proposal.aliases]);
-    const title = changesLanguage && unusedNames.includes(proposal.title) ? proposal.title : concept.title;
+    const title = adoptsTitle && unusedNames.includes(proposal.title) ? proposal.title : concept.title;
     const retainedAliases = selectAliases(title, [concept.title, ...concept.aliases]);
     const maxAliasCount = Math.max(MAX_ALIAS_COUNT, retainedAliases.length);
     const aliases = selectAliases(title, [...retainedAliases, ...unusedNames]).slice(0, maxAliasCount);
-    const lang = changesLanguage ? outputLang : concept.lang;
+    const lang = adoptsTitle ? outputLang : concept.lang;
     return updateConcept(transaction, concept, { title, aliases, lang }, "system");
 }
 
@@ -36,6 +40,15 @@ export async function adoptProposedNames(
 function canRetitle(concept: Concept, proposal: ConceptNames): boolean {
     const namesSameSubject = getNameKey(proposal.englishTitle) === getNameKey(concept.englishTitle);
     return !concept.userEdited && !concept.hidden && (namesSameSubject || concept.absorbedConceptIds.length === 0);
+}
+
+async function isCorrectedOnlySource(queryable: Queryable, conceptId: string, articleId: string): Promise<boolean> {
+    const corrections = await listCorrections(queryable, [articleId]);
+    if (corrections.length === 0) {
+        return false;
+    }
+    const sources = await listSourcesByConcept(queryable, conceptId);
+    return sources.every((source) => source.articleId === articleId);
 }
 
 /** Leaves out the titles of other concepts and every name of a hidden one. */

@@ -56,11 +56,24 @@ test("two equal aliases are not a match", () => {
 test.each([
     ["Arithmetic Logic Unit (ALU)", "Arithmetic Logic Unit", ["ALU"]],
     ["大規模言語モデル（LLM）", "大規模言語モデル", ["LLM"]],
+    ["Internet of Things (IoT)", "Internet of Things", ["IoT"]],
+    ["heat pump", "Heat pump", []],
+    ["iPhone", "iPhone", []],
     ["Mercury (planet)", "Mercury (planet)", []],
     ["Georgia (US)", "Georgia (US)", []],
     [" **Spring\ntide** ", "Spring tide", []],
 ])("the proposed title %j becomes %j with the aliases %j", (proposedTitle, title, aliases) => {
     expect(normalizeProposedNames(createNames(proposedTitle))).toMatchObject({ title, aliases });
+});
+
+test.each([
+    ["Spring tide", "tide"],
+    ["Tide", "spring tides"],
+    ["Generative AI", "AI"],
+    ["Wärmepumpe", "Pumpe"],
+    ["深層学習", "学習"],
+])("%s does not get the broader or narrower alias %s", (title, alias) => {
+    expect(normalizeProposedNames(createNames(title, [alias]))?.aliases).toEqual([]);
 });
 
 test.each(["", "…", "x".repeat(101)])("the proposed title %j is unusable", (title) => {
@@ -73,6 +86,11 @@ test.each([
     ["間隔をあけた反復が効く。", "間隔反復", true],
     ["열펌프는 효율적이다.", "열펌프", true],
     ["Cities are dense.", "City", true],
+    ["Die Wälder brennen.", "Wald", true],
+    ["Das gilt in neuronalen Netzen.", "Neuronales Netz", true],
+    ["Las redes neuronales aprenden.", "Red neuronal", true],
+    ["Los peces nadan.", "Pez", true],
+    ["Nasa launched it.", "NASA", true],
     ["The party starts late.", "Art", false],
     ["Vitamin C prevents scurvy.", "Vitamin D", false],
     ["Nobody knows who called.", "WHO", false],

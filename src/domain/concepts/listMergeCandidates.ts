@@ -41,7 +41,7 @@ async function findLikelyDuplicates(queryable: Queryable, concept: Concept): Pro
     const names = listNames(concept);
     const words = listContentWords(concept.title);
     const initials = words.map((word) => word.charAt(0).toUpperCase()).join("");
-    const namesakes = await listVisibleConceptsByName(
+    const sameNameConcepts = await listVisibleConceptsByName(
         queryable,
         [...names.map(getNameKey), initials],
         MAX_CANDIDATE_COUNT,
@@ -56,7 +56,7 @@ async function findLikelyDuplicates(queryable: Queryable, concept: Concept): Pro
         .map((match) => ({ ...match, similarity: Math.max(...names.map((name) => getSimilarity(name, match.title))) }))
         .filter(({ similarity }) => similarity >= MIN_TITLE_SIMILARITY)
         .sort((first, second) => second.similarity - first.similarity);
-    return selectOtherConcepts([...namesakes, ...similarConcepts], concept).slice(0, MAX_DUPLICATE_COUNT);
+    return selectOtherConcepts([...sameNameConcepts, ...similarConcepts], concept).slice(0, MAX_DUPLICATE_COUNT);
 }
 
 function searchBySourceCount(queryable: Queryable, query: string): Promise<ConceptWithSourceCount[]> {

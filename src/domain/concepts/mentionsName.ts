@@ -7,10 +7,14 @@ const FUNCTION_WORDS = new Set(
 const MIN_STEM_LENGTH = 4;
 const MAX_SUFFIX_LENGTH = 3;
 const DIGIT_OR_SYMBOL = /[\d+#%]/;
+/** Plural and case endings of English, German and Spanish. Words are folded, so "Wälder" is "wald" with "er". */
+const INFLECTION_SUFFIXES = ["s", "es", "e", "n", "en", "er", "ern"];
+/** A longer acronym is also written as a word, such as "Nasa". */
+const MAX_CASE_SENSITIVE_LENGTH = 3;
 
 /** Returns true when `text` has every content word of `name`, in any order and with any inflection. */
 export function mentionsName(text: string, name: string): boolean {
-    if (isAcronym(name)) {
+    if (isAcronym(name) && name.length <= MAX_CASE_SENSITIVE_LENGTH) {
         return splitNameUnits(text).filter(isAcronym).map(getSingleUnitKey).includes(getSingleUnitKey(name));
     }
     const nameWords = listContentWords(name);
@@ -28,16 +32,20 @@ function containsWord(textWords: string[], nameWord: string): boolean {
         return [...nameWord].every((character) => textWords.some((word) => word.includes(character)));
     }
     if (nameWord.length <= MIN_STEM_LENGTH || DIGIT_OR_SYMBOL.test(nameWord)) {
-        return containsSingularOrPlural(textWords, nameWord);
+        return containsInflectedForm(textWords, nameWord);
     }
     const stem = nameWord.slice(0, Math.max(MIN_STEM_LENGTH, nameWord.length - MAX_SUFFIX_LENGTH));
     return (
         textWords.some((word) => word.startsWith(stem) || word.includes(nameWord)) ||
-        containsSingularOrPlural(textWords, nameWord)
+        containsInflectedForm(textWords, nameWord)
     );
 }
 
-function containsSingularOrPlural(textWords: string[], nameWord: string): boolean {
+function containsInflectedForm(textWords: string[], nameWord: string): boolean {
     const stem = getSingularStem(nameWord);
-    return textWords.some((word) => word[0] === nameWord[0] && getSingularStem(word) === stem);
+    const suffixes = nameWord.length > 1 ? INFLECTION_SUFFIXES : [];
+    const forms = suffixes.map((suffix) => nameWord + suffix).concat(nameWord.replace(/z$/, "ces"));
+    return textWords.some(
+        (word) => word[0] === nameWord[0] && (forms.includes(word) || getSingularStem(word) === stem),
+    );
 }

@@ -1,5 +1,6 @@
 import { selectAliases } from "@/domain/concepts/conceptNames";
-import { isAcronym, splitNameUnits } from "@/domain/concepts/getNameKey";
+import { splitNameUnits } from "@/domain/concepts/getNameKey";
+import { mentionsName } from "@/domain/concepts/mentionsName";
 import { normalizeText } from "@/domain/validateText";
 import type { ConceptNames } from "@/models/concept";
 import { LIMITS } from "@/models/limits";
@@ -9,6 +10,10 @@ import { isCjkWord } from "@/utils/text/tokenizeText";
 
 const ENCLOSING_MARKUP = /^["“„「*`]+([^"“”„「」*`]+)["“”」*`]+$/;
 const TRAILING_PARENTHESES = /^(.+?) ?[(（](.+)[)）]$/;
+/** One short word with at least two capitals, such as "ALU", "IoT" or "CO2". */
+const ABBREVIATION = /^(?=.*[A-Z].*[A-Z])\w{2,8}$/;
+/** The first letter of a first word that is all lower case, which excludes "iPhone" and "mRNA". */
+const LOWER_CASE_INITIAL = /^[a-zà-ÿ](?=\p{Ll}+(?:[ -]|$))/u;
 
 /** Cleans the names that the model returned. Returns null when the title is unusable. */
 export function normalizeProposedNames(proposed: ConceptNames): ConceptNames | null {
@@ -17,8 +22,17 @@ export function normalizeProposedNames(proposed: ConceptNames): ConceptNames | n
         return null;
     }
     const [englishTitle = title] = parseName(proposed.englishTitle);
-    const aliases = selectAliases(title, [...titleAliases, ...proposed.aliases.flatMap(parseName)]);
-    return { title, englishTitle, aliases };
+    const synonyms = proposed.aliases.flatMap(parseName).filter((alias) => !isBroaderOrNarrower(alias, title));
+    return {
+        title: title.replace(LOWER_CASE_INITIAL, (initial) => initial.toUpperCase()),
+        englishTitle,
+        aliases: selectAliases(title, [...titleAliases, ...synonyms]),
+    };
+}
+
+/** As an alias of "Spring tide", "tide" would join two subjects, and the user cannot split a concept. */
+function isBroaderOrNarrower(alias: string, title: string): boolean {
+    return mentionsName(title, alias) || mentionsName(alias, title);
 }
 
 /** Returns two names for "Arithmetic Logic Unit (ALU)", one for "Mercury (planet)", and none for unusable input. */
@@ -28,12 +42,13 @@ function parseName(input: string): string[] {
         return [];
     }
     const [, outerName, innerName] = TRAILING_PARENTHESES.exec(name) ?? [];
-    if (outerName && innerName && (isAcronymOf(innerName, outerName) || isAcronymOf(outerName, innerName))) {
+    if (outerName && innerName && (isAbbreviationOf(innerName, outerName) || isAbbreviationOf(outerName, innerName))) {
         return [outerName, innerName];
     }
     return [name];
 }
 
-function isAcronymOf(acronym: string, name: string): boolean {
-    return isAcronym(acronym) && (isCjkWord(name) || name[0]?.toUpperCase() === acronym[0]);
+function isAbbreviationOf(abbreviation: string, name: string): boolean {
+    const hasSameInitial = name[0]?.toUpperCase() === abbreviation[0]?.toUpperCase();
+    return ABBREVIATION.test(abbreviation) && (isCjkWord(name) || hasSameInitial);
 }

@@ -38,7 +38,7 @@ export async function proposeConcepts(context: StepContext, input: ProposalInput
         getTokenCount: (sentence) => countListTokens([sentence.text]),
         async callModel(chunkSentences, systemAI, signal) {
             const sentences = chunkSentences.map((sentence) => sentence.text);
-            const existingTitles = await listExistingTitles(context.database, sentences);
+            const existingTitles = await listExistingTitles(context.database, sentences, input);
             const maxConceptCount = MAX_ARTICLE_CONCEPT_COUNT;
             const request = { title, outputLang, corrections, sentences, existingTitles, maxConceptCount };
             const proposedConcepts = await systemAI.extractConcepts(request, signal);
@@ -51,9 +51,18 @@ export async function proposeConcepts(context: StepContext, input: ProposalInput
     return combineProposals(proposals).slice(0, maxConceptCount);
 }
 
-async function listExistingTitles(queryable: Queryable, sentences: string[]): Promise<string[]> {
+/**
+ * The model copies these titles. It must not copy one of another language, nor one that may derive from the corrected
+ * article alone, because the correction can be about that name.
+ */
+async function listExistingTitles(
+    queryable: Queryable,
+    sentences: string[],
+    { outputLang, corrections }: ProposalInput,
+): Promise<string[]> {
     const concepts = await findMentionedConcepts(queryable, sentences.join("\n"), MAX_EXISTING_TITLE_COUNT);
     const titles = concepts
+        .filter(({ lang, sourceCount }) => lang === outputLang && (corrections.length === 0 || sourceCount > 1))
         .map((concept) => concept.title)
         .filter((title) => countListTokens([title]) <= EXISTING_TITLES_TOKEN_LIMIT);
     return groupByTokenLimit(titles, EXISTING_TITLES_TOKEN_LIMIT, (title) => countListTokens([title]))[0] ?? [];

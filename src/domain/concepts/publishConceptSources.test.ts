@@ -5,7 +5,10 @@ import { editConcept } from "@/domain/concepts/editConcept";
 import { hideConcept } from "@/domain/concepts/hideConcept";
 import { mergeConcepts } from "@/domain/concepts/mergeConcepts";
 import { changeGenerationLanguage } from "@/domain/language/changeGenerationLanguage";
+import { ModelError } from "@/models/errors";
 import { listRelatedConcepts } from "@/storage/conceptLinks";
+import { listSourcesByArticle } from "@/storage/conceptSources";
+import { listRequests } from "@test/pipelineFixtures";
 import { formatKeyPoints, startTestWiki } from "@test/startTestWiki";
 
 describe("matching", () => {
@@ -29,8 +32,17 @@ describe("matching", () => {
 
         await wiki.addArticle("Tides turn twice a day.");
 
-        const call = wiki.systemAI.calls.findLast(({ task }) => task === "extractConcepts");
-        expect(call?.request).toMatchObject({ existingTitles: ["Tide"] });
+        expect(listRequests(wiki.systemAI, "extractConcepts").at(-1)?.existingTitles).toEqual(["Tide"]);
+    });
+
+    test("the model does not see a title that only the corrected article supplied", async () => {
+        const wiki = await startTestWiki({ conceptTitles: ["Ankee"] });
+        const articleId = await wiki.addArticle("Ankee schedules reviews.");
+
+        await addCorrection(wiki.database, articleId, "The tool is called Anki");
+        await wiki.worker.waitUntilIdle();
+
+        expect(listRequests(wiki.systemAI, "extractConcepts").at(-1)?.existingTitles).toEqual([]);
     });
 });
 
@@ -53,11 +65,11 @@ describe("support", () => {
         expect((await wiki.loadPage("Spring tide")).aliases).toEqual(["King tide"]);
     });
 
-    test("a name from a correction replaces the misread concept", async () => {
+    test.each([[[]], [["Ankee"]]])("a corrected name with the aliases %j replaces the misread one", async (aliases) => {
         const wiki = await startTestWiki();
         const articleId = await wiki.addArticle("Ankee schedules reviews.", [{ title: "Ankee" }]);
 
-        wiki.setProposals([{ title: "Anki" }]);
+        wiki.setProposals([{ title: "Anki", aliases }]);
         await addCorrection(wiki.database, articleId, "The tool is called Anki");
         await wiki.worker.waitUntilIdle();
 
@@ -92,6 +104,31 @@ describe("excerpts", () => {
         await wiki.addArticle(text, [{ title: "Tide", sentenceIndexes }]);
 
         expect((await wiki.loadPage("Tide")).sources).toMatchObject([{ excerpt: expectedExcerpt }]);
+    });
+
+    test("a point keeps its passage when reprocessing selects another one and the refresh fails", async () => {
+        const wiki = await startTestWiki();
+        const articleId = await wiki.addArticle("Tides rise daily.\nTides power mills.", [{ title: "Tide" }]);
+        wiki.setProposals([{ title: "Tide", sentenceIndexes: [1] }]);
+        wiki.systemAI.tasks.summarizeConcept = () => Promise.reject(new ModelError("refused", "Guardrail"));
+
+        await reprocessArticle(wiki.database, articleId);
+        await wiki.worker.waitUntilIdle();
+
+        expect(await wiki.loadPage("Tide")).toMatchObject({
+            keyPoints: [{ text: "Tides rise daily." }],
+            sources: [{ excerpt: "Tides rise daily." }],
+        });
+    });
+
+    test("replacing the text updates the block index of an excerpt that it still contains", async () => {
+        const wiki = await startTestWiki({ conceptTitles: ["Tide"] });
+        const articleId = await wiki.addArticle("Tides rise daily.");
+        await wiki.turnOffAI();
+
+        await replaceArticleText(wiki.database, articleId, "By Ann Lee\nTides rise daily.");
+
+        expect(await listSourcesByArticle(wiki.database, articleId)).toMatchObject([{ blockIndex: 1 }]);
     });
 
     test("replacing the text quotes the new text before any model call", async () => {
@@ -170,6 +207,14 @@ describe("after a switch from English to German", () => {
         expect(await wiki.getSourceCounts()).toEqual({ Wärmepumpe: 2 });
         expect((await wiki.loadPage("Wärmepumpe")).aliases).toEqual(["Heat pump"]);
         expect(wiki.listRefreshRequests().at(-1)).toMatchObject({ outputLang: "de" });
+    });
+
+    test("the model does not see an English title to reuse", async () => {
+        const wiki = await startSwitchedWiki();
+
+        await wiki.addArticle("Die Wärmepumpe ist im Englischen eine Heat Pump.", [germanProposal]);
+
+        expect(listRequests(wiki.systemAI, "extractConcepts").at(-1)?.existingTitles).toEqual([]);
     });
 
     test("the concept keeps its title when another concept has the German one", async () => {

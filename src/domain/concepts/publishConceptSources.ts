@@ -1,5 +1,5 @@
 import { adoptProposedNames } from "@/domain/concepts/adoptProposedNames";
-import { isCurated, listCitedArticleIds, selectUpToDatePoints } from "@/domain/concepts/conceptContent";
+import { isCurated, listCitedArticleIds } from "@/domain/concepts/conceptContent";
 import { insertConcept } from "@/domain/concepts/conceptRecords";
 import { findMatchingConcept } from "@/domain/concepts/findMatchingConcept";
 import { normalizeProposedNames } from "@/domain/concepts/normalizeProposedNames";
@@ -8,13 +8,12 @@ import { requestRefresh } from "@/domain/concepts/requestRefresh";
 import { removeSource, saveSource } from "@/domain/concepts/sourceRecords";
 import { createPair, updateArticleLinks } from "@/domain/concepts/updateLinks";
 import { getOrganizedText, type Article } from "@/models/article";
-import type { Concept, ConceptProposal, ConceptSource } from "@/models/concept";
+import type { Concept, ConceptProposal, ConceptSource, LocatedExcerpt } from "@/models/concept";
 import type { Priority } from "@/models/job";
 import type { Language } from "@/models/language";
 import type { ConceptPair } from "@/storage/conceptLinks";
 import { findConceptById } from "@/storage/concepts";
 import { hasSources, listSourcesByArticle } from "@/storage/conceptSources";
-import { listCorrections } from "@/storage/corrections";
 import type { Queryable, Transaction } from "@/storage/database";
 import { findRecord } from "@/storage/records";
 
@@ -36,15 +35,14 @@ export async function publishConceptSources(
 
     const proposalsByConceptId = new Map<string, ConceptProposal>();
     for (const proposal of proposals.filter(({ excerpt }) => getOrganizedText(article).includes(excerpt))) {
-        const concept = await resolveProposal(transaction, proposal, outputLang);
+        const concept = await resolveProposal(transaction, proposal, { articleId, outputLang });
         if (proposalsByConceptId.has(concept.id)) {
             continue;
         }
         proposalsByConceptId.set(concept.id, proposal);
         const previousSource = previousSources.find((source) => source.conceptId === concept.id);
-        const keepsPassage = previousSource && (await hasRetainedPoint(transaction, concept, articleId));
-        const retainedExcerpt = keepsPassage ? relocateExcerpt(article, concept, previousSource) : null;
-        await saveSource(transaction, { conceptId: concept.id, articleId }, retainedExcerpt ?? proposal);
+        const excerpt = previousSource ? selectExcerpt(article, concept, previousSource, proposal) : proposal;
+        await saveSource(transaction, { conceptId: concept.id, articleId }, excerpt);
         await requestRefresh(transaction, concept, priority);
     }
     for (const source of previousSources.filter(({ conceptId }) => !proposalsByConceptId.has(conceptId))) {
@@ -59,22 +57,36 @@ export async function publishConceptSources(
     });
 }
 
-async function resolveProposal(transaction: Transaction, proposal: ConceptProposal, lang: Language): Promise<Concept> {
-    const concept = await findMatchingConcept(transaction, proposal, lang);
+async function resolveProposal(
+    transaction: Transaction,
+    proposal: ConceptProposal,
+    source: Pick<Publication, "articleId" | "outputLang">,
+): Promise<Concept> {
+    const concept = await findMatchingConcept(transaction, proposal, source.outputLang);
     if (concept) {
-        return adoptProposedNames(transaction, concept, proposal, lang);
+        return adoptProposedNames(transaction, concept, proposal, source);
     }
     const { title, englishTitle, aliases } = proposal;
-    return insertConcept(transaction, { title, englishTitle, aliases, lang });
+    return insertConcept(transaction, { title, englishTitle, aliases, lang: source.outputLang });
 }
 
-/** A point that no refresh will rewrite must keep leading to the passage that it was written from. */
-async function hasRetainedPoint(queryable: Queryable, concept: Concept, articleId: string): Promise<boolean> {
-    if (!concept.userEdited) {
-        return false;
+/**
+ * A point must keep leading to the passage that it was written from: it stays on the page until a refresh commits,
+ * which can fail, and on an edited page for good.
+ */
+function selectExcerpt(
+    article: Article,
+    concept: Concept,
+    previous: LocatedExcerpt,
+    proposed: LocatedExcerpt,
+): LocatedExcerpt {
+    const isCited = listCitedArticleIds(concept.keyPoints).includes(article.id);
+    const isTranslationOfPrevious =
+        proposed.blockIndex === previous.blockIndex && !getOrganizedText(article).includes(previous.excerpt);
+    if (!isCited || isTranslationOfPrevious) {
+        return proposed;
     }
-    const corrections = await listCorrections(queryable, listCitedArticleIds(concept.keyPoints));
-    return listCitedArticleIds(selectUpToDatePoints(concept.keyPoints, corrections)).includes(articleId);
+    return relocateExcerpt(article, concept, previous) ?? proposed;
 }
 
 async function keepOrRemoveSource(

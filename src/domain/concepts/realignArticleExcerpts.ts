@@ -1,10 +1,10 @@
 import { getContentWithoutArticles, isCurated } from "@/domain/concepts/conceptContent";
 import { updateConcept } from "@/domain/concepts/conceptRecords";
-import { findMentionExcerpt, relocateExcerpt } from "@/domain/concepts/relocateExcerpt";
+import { findMentionExcerpt, locateExcerpt, relocateExcerpt } from "@/domain/concepts/relocateExcerpt";
 import { requestRefresh } from "@/domain/concepts/requestRefresh";
 import { removeSource, saveSource } from "@/domain/concepts/sourceRecords";
 import { updateArticleLinks } from "@/domain/concepts/updateLinks";
-import { getOrganizedText, type Article } from "@/models/article";
+import type { Article } from "@/models/article";
 import type { Concept, ConceptSource, LocatedExcerpt } from "@/models/concept";
 import { findConceptById } from "@/storage/concepts";
 import { listSourcesByArticle } from "@/storage/conceptSources";
@@ -21,19 +21,28 @@ export async function realignArticleExcerpts(transaction: Transaction, articleId
     if (!article) {
         return;
     }
-    for (const source of sources.filter(({ excerpt }) => !getOrganizedText(article).includes(excerpt))) {
-        const concept = await findConceptById(transaction, source.conceptId);
-        const excerpt = concept && findReplacementExcerpt(article, concept, source);
-        if (concept && excerpt) {
-            await saveSource(transaction, source, excerpt);
-            await updateConcept(transaction, concept, getContentWithoutArticles(concept, [articleId]), "system");
-            await requestRefresh(transaction, concept);
-        } else {
-            await removeSource(transaction, source);
-        }
+    for (const source of sources) {
+        await realignSource(transaction, article, source);
     }
     const previousConceptIds = sources.map((source) => source.conceptId);
     await updateArticleLinks(transaction, { articleId, previousConceptIds, conceptIds: [], proposedPairs: [] });
+}
+
+async function realignSource(transaction: Transaction, article: Article, source: ConceptSource): Promise<void> {
+    const unchangedExcerpt = locateExcerpt(article, source.excerpt);
+    if (unchangedExcerpt) {
+        await saveSource(transaction, source, unchangedExcerpt);
+        return;
+    }
+    const concept = await findConceptById(transaction, source.conceptId);
+    const excerpt = concept && findReplacementExcerpt(article, concept, source);
+    if (!concept || !excerpt) {
+        await removeSource(transaction, source);
+        return;
+    }
+    await saveSource(transaction, source, excerpt);
+    await updateConcept(transaction, concept, getContentWithoutArticles(concept, [article.id]), "system");
+    await requestRefresh(transaction, concept);
 }
 
 function findReplacementExcerpt(article: Article, concept: Concept, source: ConceptSource): LocatedExcerpt | null {

@@ -4,6 +4,7 @@ import { getOrganizedText, type Article } from "@/models/article";
 import type { ConceptNames, LocatedExcerpt } from "@/models/concept";
 import { LIMITS } from "@/models/limits";
 import { truncateCodePoints } from "@/utils/text/codePoints";
+import { parseBlocks } from "@/utils/text/parseBlocks";
 import { splitSentences, type Sentence } from "@/utils/text/splitSentences";
 
 /** Quotes the first sentence of the article that mentions the concept, or returns null when none does. */
@@ -11,8 +12,15 @@ export function findMentionExcerpt(article: Article, concept: ConceptNames): Loc
     return buildExcerpt({ ...splitArticle(article), selectedSentences: [], names: listNames(concept) });
 }
 
+/** Returns `excerpt` with the index of the block that contains it, or null when the article does not contain it. */
+export function locateExcerpt(article: Article, excerpt: string): LocatedExcerpt | null {
+    const text = getOrganizedText(article);
+    const offset = text.indexOf(excerpt);
+    return offset === -1 ? null : { excerpt, blockIndex: parseBlocks(text).findIndex(({ end }) => end > offset) };
+}
+
 /**
- * Returns `previous` while the article still contains it, and otherwise quotes the same block, which is the same
+ * Quotes `previous` while the article still contains it, and otherwise quotes the same block, which is the same
  * passage in another translation. Returns null for an article without text.
  */
 export function relocateExcerpt(
@@ -20,8 +28,9 @@ export function relocateExcerpt(
     concept: ConceptNames,
     previous: LocatedExcerpt,
 ): LocatedExcerpt | null {
-    if (getOrganizedText(article).includes(previous.excerpt)) {
-        return previous;
+    const unchangedExcerpt = locateExcerpt(article, previous.excerpt);
+    if (unchangedExcerpt) {
+        return unchangedExcerpt;
     }
     const { text, sentences } = splitArticle(article);
     const blockIndex = Math.min(previous.blockIndex, sentences.at(-1)?.blockIndex ?? 0);

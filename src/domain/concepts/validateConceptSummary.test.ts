@@ -21,10 +21,28 @@ test.each([
     expect(result.keyPoints).toEqual([]);
 });
 
-test.each(["225000", "225.000", "２２５，０００"])("accepts %s for 225,000", (number) => {
-    const keyPoints = [{ text: `Power for ${number}.`, excerptIndexes: [1] }];
+test.each([
+    ["225000", "225,000"],
+    ["225.000", "225 000"],
+    ["２２５，０００", "225,000"],
+    ["2.5", "2,50"],
+    ["1989", "9.11.1989"],
+    ["3", "three"],
+    ["3つ", "三つ"],
+])("accepts %s in a point for %s in its excerpt", (pointText, excerptText) => {
+    const keyPoints = [{ text: pointText, excerptIndexes: [0] }];
+    const evidence = EVIDENCE.map((item) => ({ ...item, text: excerptText }));
 
-    expect(validateConceptSummary({ summary: "", keyPoints }, EVIDENCE, SUBJECT).keyPoints).toHaveLength(1);
+    expect(validateConceptSummary({ summary: "", keyPoints }, evidence, SUBJECT).keyPoints).toHaveLength(1);
+});
+
+test("removes the excerpt numbers that the model wrote into its text", () => {
+    const keyPoints = [{ text: "It opened in 1966 [1].", excerptIndexes: [0] }];
+
+    expect(validateConceptSummary({ summary: "It is large [1, 2].", keyPoints }, EVIDENCE, SUBJECT)).toEqual({
+        summary: "It is large.",
+        keyPoints: [{ text: "It opened in 1966.", articleIds: ["a"] }],
+    });
 });
 
 test("does not compare numbers across languages", () => {

@@ -1,4 +1,6 @@
+import { removeCitationMarkers } from "@/domain/ai/removeCitationMarkers";
 import type { Evidence } from "@/domain/concepts/evidence";
+import { listNumbers, listSpelledNumbers } from "@/domain/concepts/listNumbers";
 import { normalizeText } from "@/domain/validateText";
 import type { Concept, KeyPoint } from "@/models/concept";
 import type { ConceptSummaryResult } from "@/models/systemAI";
@@ -7,8 +9,6 @@ import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import { MAX_SENTENCE_TOKEN_COUNT, splitSentences } from "@/utils/text/splitSentences";
 import { tokenizeText } from "@/utils/text/tokenizeText";
 
-const NUMBERS = /\d+(?:[.,]\d+)*/g;
-const THOUSANDS_SEPARATOR = /[.,](?=\d{3}(?!\d))/g;
 /** A point with this share of its tokens in one excerpt restates that excerpt. */
 const RESTATEMENT_OVERLAP = 0.8;
 
@@ -24,7 +24,7 @@ export function validateConceptSummary(
 ): ValidatedSummary {
     const citationsByText = new Map<string, Evidence[]>();
     for (const point of result.keyPoints) {
-        const text = collapseWhitespace(normalizeText(point.text));
+        const text = collapseWhitespace(removeCitationMarkers(normalizeText(point.text)));
         const citedEvidence = evidence.filter((_, index) => point.excerptIndexes.includes(index));
         const isValid =
             text !== "" &&
@@ -37,7 +37,7 @@ export function validateConceptSummary(
         }
     }
     return {
-        summary: removeUnsupportedSentences(normalizeText(result.summary), evidence, subject),
+        summary: removeUnsupportedSentences(removeCitationMarkers(normalizeText(result.summary)), evidence, subject),
         keyPoints: [...citationsByText].map(([text, citedEvidence]) => createKeyPoint(text, citedEvidence)),
     };
 }
@@ -54,13 +54,8 @@ function hasUnsupportedNumber(text: string, evidence: Evidence[], { title, lang 
         return false;
     }
     const supportingTexts = [title, ...evidence.flatMap((item) => [item.text, ...item.corrections])];
-    const supportedNumbers = supportingTexts.flatMap(listNumbers);
+    const supportedNumbers = [...supportingTexts.flatMap(listNumbers), ...supportingTexts.flatMap(listSpelledNumbers)];
     return listNumbers(text).some((number) => !supportedNumbers.includes(number));
-}
-
-function listNumbers(text: string): string[] {
-    const numbers = text.normalize("NFKC").match(NUMBERS) ?? [];
-    return numbers.map((number) => number.replace(THOUSANDS_SEPARATOR, "").replace(",", "."));
 }
 
 /** Detects a wrong index: the point restates an excerpt that it does not cite, and none that it cites. */

@@ -1,12 +1,10 @@
 import { z } from "zod";
 
 import { isModelError } from "@/domain/ai/isModelError";
+import { removeCitationMarkers } from "@/domain/ai/removeCitationMarkers";
 import { countRequestTokens, fitAnswerRequest } from "@/domain/chat/fitAnswerRequest";
 import { ModelError } from "@/models/errors";
 import type { AnswerRequest, AnswerSegment, SystemAI } from "@/models/systemAI";
-
-/** Numbers such as "[2]" that the model wrote itself or copied from an article. They would pass for citations. */
-const CITATION_LIKE_NUMBERS = /\s*(?<!\w)\[\d+(?:, ?\d+)*\]/g;
 
 /** Asks the model for an answer, and once more when it is invalid. Rejects with "invalidOutput" when both are. */
 export async function requestAnswerSegments(
@@ -42,11 +40,7 @@ async function requestOnce(
 
 /** A segment either cites supplied excerpts or is general knowledge, whose citations are discarded. */
 function createSegmentsSchema(excerptCount: number): z.ZodType<AnswerSegment[]> {
-    const text = z
-        .string()
-        .overwrite((value) => value.replace(CITATION_LIKE_NUMBERS, ""))
-        .trim()
-        .min(1);
+    const text = z.string().overwrite(removeCitationMarkers).trim().min(1);
     const excerptIndex = z.int().gte(0).lt(excerptCount);
     const segment = z.discriminatedUnion("general", [
         z.object({ text, general: z.literal(false), excerptIndexes: z.array(excerptIndex).min(1) }),

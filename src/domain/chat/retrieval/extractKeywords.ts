@@ -23,7 +23,7 @@ const LISTED_WORDS_WITHOUT_SPACES = new RegExp(
         .join("|")})`,
 );
 const JAPANESE_PARTICLES = /(?<![ぁ-ゖ])[はがをにでとのへもやか]+|[はがをのか]+$/;
-const LEFTOVER_OF_SPLITTING = /^[ぁ-ゖ]?$/;
+const EMPTY_OR_SINGLE_HIRAGANA = /^[ぁ-ゖ]?$/;
 /** Most particles are also the last syllable of a two-syllable noun, and are then part of the word. */
 const KOREAN_PARTICLE =
     /(?<=.)(?:에서는?|에게서?|으로|이란|인가요?|[은는을를에])$|(?<=..)(?:부터|까지|[이가의와과로도란])$/;
@@ -38,13 +38,18 @@ export function extractKeywords(text: string): Keyword[] {
         .flatMap((word) => word.split(LISTED_WORDS_WITHOUT_SPACES))
         .filter((word) => !stopWords.has(word))
         .flatMap((word) => word.split(JAPANESE_PARTICLES))
-        .filter((word) => !LEFTOVER_OF_SPLITTING.test(word));
+        .filter((word) => !EMPTY_OR_SINGLE_HIRAGANA.test(word));
     return [...new Set(contentWords)].map((word) => createKeyword(word, commonWords));
 }
 
 /** Returns the number of distinctive words in `keywords`. */
 export function getTotalWeight(keywords: Keyword[]): number {
     return keywords.reduce((sum, keyword) => sum + keyword.weight, 0);
+}
+
+/** Returns the number of words in `text` that are neither stop words nor common words. */
+export function countDistinctiveWords(text: string): number {
+    return getTotalWeight(extractKeywords(text));
 }
 
 /** Returns the number of distinctive words of `keywords` that occur in `passageTokens`. A CJK run can match in part. */

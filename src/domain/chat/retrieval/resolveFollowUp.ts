@@ -1,4 +1,4 @@
-import { getTotalWeight, extractKeywords } from "@/domain/chat/retrieval/extractKeywords";
+import { countDistinctiveWords } from "@/domain/chat/retrieval/extractKeywords";
 import { foldText } from "@/utils/text/foldText";
 
 /** A question with more distinctive words than this names its own subject, even when it has a pronoun. */
@@ -14,18 +14,22 @@ const BACK_REFERENCE_PATTERNS = [
 
 /**
  * Returns the questions to retrieve with, given those of a thread in order: the last one, and for a follow-up also
- * the most recent question that names its own subject.
+ * the most recent question that names its own subject and the most recent one with a distinctive word.
  */
 export function resolveFollowUp(questions: string[]): string[] {
     const subjectIndex = Math.max(
         0,
         questions.findLastIndex((question) => !isFollowUp(question)),
     );
-    return questions.filter((_, index) => index === subjectIndex || index === questions.length - 1);
+    const lastIndex = questions.length - 1;
+    const previousIndex = questions.findLastIndex(
+        (question, index) => index > subjectIndex && index < lastIndex && countDistinctiveWords(question) > 0,
+    );
+    return questions.filter((_, index) => [subjectIndex, previousIndex, lastIndex].includes(index));
 }
 
 function isFollowUp(question: string): boolean {
-    const wordCount = getTotalWeight(extractKeywords(question));
+    const wordCount = countDistinctiveWords(question);
     const foldedQuestion = foldText(question);
     const hasBackReference = BACK_REFERENCE_PATTERNS.some((pattern) => pattern.test(foldedQuestion));
     return wordCount === 0 || (hasBackReference && wordCount <= MAX_FOLLOW_UP_WORD_COUNT);

@@ -80,6 +80,16 @@ describe("retrieveExcerpts", () => {
         expect(await retrieveTexts(database, "What is SRS?")).toEqual(["Review at growing intervals."]);
     });
 
+    test.each([
+        ["What is work?", ["Work is force times distance."]],
+        ["How do volcanoes work?", []],
+    ])("with a concept named by a common word, %s retrieves %j", async (question, expectedTexts) => {
+        const database = await createLibrary(["Work is force times distance."]);
+        await insertTestConcept(database, { title: "Work", sourceArticleIds: ["article-0"] });
+
+        expect(await retrieveTexts(database, question)).toEqual(expectedTexts);
+    });
+
     test("omits a concept's excerpt that a retrieved passage contains", async () => {
         const database = await createLibrary(["Kelp grows. Otters sleep."]);
         await insertTestConcept(database, { title: "Kelp", sourceArticleIds: ["article-0"] });
@@ -119,6 +129,12 @@ describe("resolveFollowUp", () => {
             expect(resolveFollowUp(["What causes tides?", question])).toEqual([question]);
         },
     );
+
+    test("a follow-up keeps the previous follow-up that changed the subject", () => {
+        const questions = ["What causes tides?", "What about tsunamis?", "Why is that?"];
+
+        expect(resolveFollowUp(questions)).toContain("What about tsunamis?");
+    });
 
     test("a run of follow-ups keeps the question that named the subject", () => {
         expect(resolveFollowUp(["What is kelp?", "What causes tides?", "Why?", "Tell me more"])).toEqual([

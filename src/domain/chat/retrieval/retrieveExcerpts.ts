@@ -1,4 +1,9 @@
-import { getMatchedWeight, extractKeywords } from "@/domain/chat/retrieval/extractKeywords";
+import {
+    countDistinctiveWords,
+    extractKeywords,
+    getMatchedWeight,
+    getTotalWeight,
+} from "@/domain/chat/retrieval/extractKeywords";
 import { retrievePassageIds } from "@/domain/chat/retrieval/retrievePassageIds";
 import { findMentionedConcepts } from "@/domain/concepts/findMentionedConcepts";
 import type { Excerpt } from "@/models/chat";
@@ -41,7 +46,9 @@ async function retrieveConceptExcerpts(queryable: Queryable, queries: string[]):
     }
 
     const concepts = await findMentionedConcepts(queryable, queries.join("\n"), MAX_CONCEPT_COUNT);
-    return interleaveLists(await Promise.all(concepts.map(({ id }) => rankConceptExcerpts(id))));
+    // The concept "Work" is the subject of "What is work?", but not of "How do volcanoes work?".
+    const subjects = concepts.filter(({ title }) => countDistinctiveWords(title) > 0 || getTotalWeight(keywords) === 0);
+    return interleaveLists(await Promise.all(subjects.map(({ id }) => rankConceptExcerpts(id))));
 }
 
 /** Drops each excerpt that contains, or is contained in, an earlier excerpt of the same article. */

@@ -2,10 +2,11 @@ import { updateArticleState } from "@/domain/articles/updateArticleState";
 import type { NextStep } from "@/domain/pipeline/workerTypes";
 import type { ArticleStatus } from "@/models/article";
 import type { ProcessingErrorCode } from "@/models/errors";
-import { LANES_BY_STEP, type Job, type JobStep } from "@/models/job";
+import type { Job, JobStep } from "@/models/job";
 import { findArticleState } from "@/storage/articles";
 import type { Transaction } from "@/storage/database";
 import { deleteJob, updateJob, type JobChanges } from "@/storage/jobs";
+import { findNextReadyJob } from "@/storage/jobScheduling";
 
 // Each transition changes a job and the status of its article in the caller's transaction.
 
@@ -35,7 +36,9 @@ export async function advanceJob(transaction: Transaction, job: Job, nextStep: N
         return;
     }
     await updateJob(transaction, job, { ...nextStep, state: "pending", attemptCount: 0, errorCode: null });
-    if (LANES_BY_STEP[nextStep.step] !== job.lane) {
+    // A job that continues at once keeps its status, so that "queued" does not flash between two steps.
+    const nextJob = await findNextReadyJob(transaction, job.lane);
+    if (nextJob?.id !== job.id) {
         await setArticleStatus(transaction, job, "queued");
     }
 }

@@ -122,6 +122,22 @@ describe("scheduling", () => {
         expect(titles).toEqual(["Test note", "Import 1", "Import 0"]);
     });
 
+    test("an article that a newer save has overtaken is shown as queued", async () => {
+        const services = createTestServices();
+        const { database } = await startTestWorker(services);
+        const olderCall = blockNextCall(services.systemAI, "summarizeText");
+        const { articleId } = await saveTextArticle(database, TIDES_TEXT);
+        await jest.advanceTimersByTimeAsync(100);
+        const newerCall = blockNextCall(services.systemAI, "summarizeText");
+        await saveTextArticle(database, TIDES_TEXT);
+        await jest.advanceTimersByTimeAsync(100);
+
+        olderCall.finishCall();
+        await newerCall.startedCall;
+
+        expect(await getArticle(database, articleId)).toMatchObject({ status: "queued" });
+    });
+
     test("a new save preempts a long document, which repeats no chunk", async () => {
         const services = createTestServices();
         const { database, worker } = await startTestWorker(services);

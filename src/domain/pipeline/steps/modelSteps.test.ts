@@ -1,14 +1,18 @@
 import * as fc from "fast-check";
 
+import { addCorrection } from "@/domain/articles/addCorrection";
 import { insertQueuedArticle } from "@/domain/articles/insertQueuedArticle";
+import { reprocessArticle } from "@/domain/articles/reprocessArticle";
 import { applyTranslations, listTranslationUnits } from "@/domain/pipeline/steps/translationUnits";
 import { ModelError } from "@/models/errors";
 import type { SummaryRequest } from "@/models/systemAI";
 import { getArticle } from "@/storage/articles";
+import { listArticleTags } from "@/storage/articleTags";
 import { parseBlocks } from "@/utils/text/parseBlocks";
 import { createTestServices } from "@test/createTestServices";
 import { createFakeSystemAI, type FakeSystemAIOptions } from "@test/fakeSystemAI";
 import { createLongText, listRequests, TIDES_TEXT } from "@test/pipelineFixtures";
+import { startTestWiki } from "@test/startTestWiki";
 import { startTestWorker } from "@test/startTestWorker";
 
 async function processText(text: string, options: FakeSystemAIOptions = {}, deviceLanguageTag = "en") {
@@ -122,12 +126,35 @@ describe("translation", () => {
     });
 });
 
+test("invalid tag output leaves the article organized with its earlier tags", async () => {
+    const wiki = await startTestWiki({ tagNames: ["Ocean"] });
+    const articleId = await wiki.addArticle(TIDES_TEXT);
+    wiki.systemAI.tasks.suggestTags = () => Promise.reject(new ModelError("invalidOutput", "Wrong language"));
+
+    await reprocessArticle(wiki.database, articleId);
+    await wiki.worker.waitUntilIdle();
+
+    expect(await getArticle(wiki.database, articleId)).toMatchObject({ status: "done" });
+    expect(await listArticleTags(wiki.database, articleId)).toMatchObject([{ name: "Ocean" }]);
+});
+
 describe("summary", () => {
     test("text of fewer than three sentences is its own summary", async () => {
         const { article, systemAI } = await processText("The Moon causes the tides. Most coasts see two.");
 
         expect(article.summaryPoints).toEqual(["The Moon causes the tides.", "Most coasts see two."]);
         expect(listRequests(systemAI, "summarizeText")).toEqual([]);
+    });
+
+    test("a correction reaches the summary of a short text", async () => {
+        const wiki = await startTestWiki();
+        const articleId = await wiki.addArticle("Ankee schedules reviews.");
+        wiki.systemAI.tasks.summarizeText = async () => ({ points: ["Anki schedules reviews."], title: null });
+
+        await addCorrection(wiki.database, articleId, "The tool is called Anki");
+        await wiki.worker.waitUntilIdle();
+
+        expect((await getArticle(wiki.database, articleId)).summaryPoints).toEqual(["Anki schedules reviews."]);
     });
 
     test.each([

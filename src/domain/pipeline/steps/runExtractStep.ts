@@ -7,6 +7,7 @@ import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import { ProcessingError } from "@/models/errors";
 import { getDocumentPriority } from "@/models/job";
+import { findArticleState } from "@/storage/articles";
 import { findJobResult } from "@/storage/jobResults";
 
 /** Shared HTML replaces stored text only when its text is this much longer, which marks the stored text as a teaser. */
@@ -24,7 +25,9 @@ async function extractSharedHtml(context: JobContext, article: Article, html: st
     const content = await findReplacementContent(article, html);
     await context.completeStep(async (transaction) => {
         if (content === null) {
-            return article.status === "done" ? null : { step: "detectLanguage" };
+            // Correct and Reprocess keep this job, and can have queued the article since it was read.
+            const state = await findArticleState(transaction, article.id);
+            return state?.status === "done" ? null : { step: "detectLanguage" };
         }
         await markArticleQueued(transaction, article.id);
         await writeArticleText(transaction, article.id, content, "system");

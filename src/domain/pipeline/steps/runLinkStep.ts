@@ -36,7 +36,10 @@ export async function runLinkStep(context: JobContext, article: Article): Promis
     });
     await context.completeStep(async (transaction) => {
         await publishArticleResults(transaction, articleId, { outputLang, translation, summary });
-        await applyAutomaticTags(transaction, articleId, tagNames);
+        // An empty list is the result of a failed tag call, which must not remove the earlier tags.
+        if (tagNames.length > 0) {
+            await applyAutomaticTags(transaction, articleId, tagNames);
+        }
         await publishConceptSources(transaction, { articleId, outputLang, proposals, priority: context.job.priority });
         await markCorrectionsApplied(transaction, articleId);
         return null;

@@ -31,7 +31,8 @@ export async function runSummarizeStep(context: JobContext, article: Article): P
 
 async function summarizeArticle(context: JobContext, input: SummaryInput): Promise<StepResults["summary"]> {
     const sentences = splitSentences(input.text, input.outputLang).map(({ text }) => text);
-    if (sentences.length < MIN_POINT_COUNT) {
+    // A short text is its own summary, unless it has an error that only the model can correct.
+    if (sentences.length < MIN_POINT_COUNT && input.corrections.length === 0) {
         return { points: sentences, title: deriveTitleFromText(input.text).title, isGenerated: false };
     }
     const summaries = await reduceSummaries(context, input, await summarizeLines(context, input, sentences, 0));
@@ -93,6 +94,7 @@ function selectPoints(summaries: SummaryResult[], sentences: string[]): string[]
     const points = new Set(
         summaries.flatMap((summary) => summary.points.map(normalizeText)).filter((point) => point !== ""),
     );
-    const pointCount = Math.min(Math.max(points.size, MIN_POINT_COUNT), MAX_POINT_COUNT);
+    const minPointCount = Math.min(MIN_POINT_COUNT, sentences.length);
+    const pointCount = Math.min(Math.max(points.size, minPointCount), MAX_POINT_COUNT);
     return [...new Set([...points, ...sentences.slice(0, MAX_POINT_COUNT)])].slice(0, pointCount);
 }

@@ -30,11 +30,12 @@ async function listExistingTagNames({ database }: JobContext, outputLang: Langua
     return groupByTokenLimit(names, EXISTING_TAGS_TOKEN_LIMIT, (name) => countListTokens([name]))[0] ?? [];
 }
 
+/** Unusable tags must not cost the article its summary and its concepts. */
 async function suggestTags(context: JobContext, request: TagRequest): Promise<string[]> {
     try {
         return await context.runModelCall((systemAI, signal) => systemAI.suggestTags(request, signal));
     } catch (error) {
-        if (isModelError(error, "refused")) {
+        if (isModelError(error, "refused") || isModelError(error, "invalidOutput")) {
             return [];
         }
         throw error;

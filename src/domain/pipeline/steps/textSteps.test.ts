@@ -2,6 +2,7 @@ import { addCorrection } from "@/domain/articles/addCorrection";
 import { deleteArticle } from "@/domain/articles/deleteArticle";
 import { insertQueuedArticle } from "@/domain/articles/insertQueuedArticle";
 import { repairArticleWithHtml } from "@/domain/articles/repairArticleWithHtml";
+import { reprocessArticle } from "@/domain/articles/reprocessArticle";
 import { saveFileArticle } from "@/domain/articles/saveFileArticle";
 import { addTagsByName } from "@/domain/tags/addTagsByName";
 import { ModelError, ProcessingError } from "@/models/errors";
@@ -229,5 +230,21 @@ describe("shared HTML", () => {
         await worker.waitUntilIdle();
 
         expect(await getArticle(database, article.id)).toEqual(article);
+    });
+
+    test("completes an article that is reprocessed during the extraction", async () => {
+        const { database, worker } = await startTestWorker();
+        const { id } = await insertTestArticle(database, { sourceUrl: PAGE_URL });
+        const unsubscribe = worker.activity.subscribe(({ currentJob }) => {
+            if (currentJob?.step === "extract") {
+                unsubscribe();
+                void reprocessArticle(database, id);
+            }
+        });
+
+        await database.runTransaction((transaction) => repairArticleWithHtml(transaction, id, "<html></html>"));
+        await worker.waitUntilIdle();
+
+        expect(await getArticle(database, id)).toMatchObject({ status: "done" });
     });
 });

@@ -36,11 +36,13 @@ export function createConceptExtractionTask(request: ConceptExtractionRequest): 
         instructions: [
             `List up to ${request.maxConceptCount} main subjects of the article that deserve an encyclopedia page.`,
             "Put the most central first. Skip passing mentions.",
-            "title: the subject's short name as the article writes it.",
-            "If <existing> has the same subject, use that name.",
+            "title: the article's short name for the subject, in its dictionary form.",
+            ...(request.existingTitles.length > 0
+                ? ["If <existing> has exactly the same subject, use that name."]
+                : []),
             ...(isEnglish ? [] : ["englishTitle: the same name in English. Only this field is in English."]),
             "sentences: the numbers of the consecutive sentences that explain it best.",
-            "aliases: abbreviations or synonyms that the article uses for it, if any.",
+            "aliases: abbreviations or exact synonyms that the article uses for it. Usually none.",
             "related: titles of closely related subjects, if any.",
         ],
         promptSections: [

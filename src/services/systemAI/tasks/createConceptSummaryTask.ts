@@ -21,6 +21,7 @@ export function createConceptSummaryTask(request: ConceptSummaryRequest): ModelT
             `points: up to ${maxPointCount} different facts, most important first. Keep names and numbers exact.`,
             "For each, give the numbers of the excerpts that state it, then one short, complete sentence.",
             "summary: two or three sentences that explain the topic.",
+            "DO NOT mention the excerpts or their numbers in a sentence.",
         ],
         promptSections: [
             formatSection("topic", request.title),

@@ -8,9 +8,14 @@ import { getIntlFormatters } from "@/i18n/getIntlFormatters";
 type Formatters = {
     /** "Today", "Yesterday", "Jan 6", or "Dec 19, 2026" for another year. */
     formatDay: (timestamp: number) => string;
+    formatTime: (timestamp: number) => string;
     formatNumber: (value: number) => string;
     /** The name of any BCP 47 language in the interface language. */
     formatLanguageName: (languageTag: string) => string;
+    /** The same name outside a sentence, where Spanish capitalizes it too. */
+    formatLanguageLabel: (languageTag: string) => string;
+    /** Joins the non-empty items of a metadata line, as in "PDF · Today". */
+    joinDetails: (details: (string | false | null)[]) => string;
 };
 
 /** Returns formatters for the interface language. */
@@ -28,9 +33,17 @@ export function useFormatters(): Formatters {
         return (isSameYear(timestamp, new Date()) ? formatters.monthAndDay : formatters.fullDate).format(timestamp);
     }
 
+    function formatLanguageName(languageTag: string): string {
+        return formatters.languageName.of(languageTag) ?? languageTag;
+    }
+
     return {
         formatDay,
+        formatTime: (timestamp) => formatters.time.format(timestamp),
         formatNumber: (value) => formatters.number.format(value),
-        formatLanguageName: (languageTag) => formatters.languageName.of(languageTag) ?? languageTag,
+        formatLanguageName,
+        formatLanguageLabel: (languageTag) =>
+            formatLanguageName(languageTag).replace(/^./, (initial) => initial.toUpperCase()),
+        joinDetails: (details) => details.filter(Boolean).join(t("common.detailSeparator")),
     };
 }

@@ -15,15 +15,13 @@ type SpokenLanguagePickerProps = { spokenLang: string; onSelect: (languageTag: s
 /** A row that selects the language of a recording. The device language comes first and keeps its region. */
 export function SpokenLanguagePicker({ spokenLang, onSelect }: SpokenLanguagePickerProps): ReactNode {
     const { t } = useTranslation();
-    const { formatLanguageName } = useFormatters();
+    const { formatLanguageLabel } = useFormatters();
     const { openSheet, sheetProps } = useSheet();
     const deviceLanguageTag = useLiveValue((liveValues) => liveValues.deviceLanguageTag);
     const otherLanguages = LANGUAGES.filter((language) => language !== normalizeLanguageTag(deviceLanguageTag));
 
     function formatLabel(languageTag: string): string {
-        // Spanish writes language names in lower case.
-        const name = formatLanguageName(normalizeLanguageTag(languageTag));
-        return name.charAt(0).toUpperCase() + name.slice(1);
+        return formatLanguageLabel(normalizeLanguageTag(languageTag));
     }
 
     return (

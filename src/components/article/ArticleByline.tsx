@@ -15,7 +15,7 @@ import { parseWebUrl } from "@/utils/url/parseWebUrl";
 /** The line under an article's title: its source link, original language, reading time and saved date. */
 export function ArticleByline({ article }: { article: Article }): ReactNode {
     const { t } = useTranslation();
-    const { formatDay, formatLanguageName } = useFormatters();
+    const { formatDay, formatLanguageLabel, joinDetails } = useFormatters();
     const { showErrorToast } = useToast();
     const getArticleOrigin = useArticleOrigin();
     const origin = getArticleOrigin(article);
@@ -23,7 +23,7 @@ export function ArticleByline({ article }: { article: Article }): ReactNode {
     const minutes = estimateReadingMinutes(article.originalText);
     const details = [
         !webUrl && origin,
-        article.originalLang && formatLanguageName(article.originalLang),
+        article.originalLang && formatLanguageLabel(article.originalLang),
         minutes > 0 && t("article.readingTime", { minutes }),
         formatDay(article.createdAt),
     ];
@@ -44,7 +44,7 @@ export function ArticleByline({ article }: { article: Article }): ReactNode {
                 </Touchable>
             ) : null}
             <AppText variant="metadata" color="foreground-muted" className="my-1.5 shrink">
-                {details.filter(Boolean).join(" · ")}
+                {joinDetails(details)}
             </AppText>
         </View>
     );

@@ -24,7 +24,7 @@ export function ArticleKeyPoints({ article, actions }: ArticlePartProps): ReactN
     const notes = [
         outputLang !== null &&
             outputLang !== generationLang &&
-            t("article.writtenIn", { language: formatLanguageName(outputLang) }),
+            t("common.writtenIn", { language: formatLanguageName(outputLang) }),
         organizedCharacterCount !== null && t("article.partlyOrganized", { characterCount: organizedCharacterCount }),
     ].filter(Boolean);
 

@@ -7,6 +7,7 @@ import { getDisplayStatus } from "@/domain/library/getDisplayStatus";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLiveValue } from "@/hooks/useLiveValue";
+import { HALTED_APPEARANCES } from "@/styles/haltedAppearances";
 
 /** Says why an article is not organized yet, and what the reader can do about it. */
 export function ArticleStatusNotice({ article, actions }: ArticlePartProps): ReactNode {
@@ -34,13 +35,11 @@ export function ArticleStatusNotice({ article, actions }: ArticlePartProps): Rea
         );
     }
     if (status === "offline") {
-        return (
-            <Notice tone="warning" icon="cloud-offline-outline" title={title} message={t("article.notice.offline")} />
-        );
+        return <Notice {...HALTED_APPEARANCES.offline} title={title} message={t("article.notice.offline")} />;
     }
     if (status === "paused") {
         const message = t(isAISupported ? "article.notice.paused" : "article.notice.unsupported");
-        return <Notice tone="warning" icon="pause-circle-outline" title={title} message={message} />;
+        return <Notice {...HALTED_APPEARANCES.paused} title={title} message={message} />;
     }
     const hasResults = article.summaryPoints.length > 0;
     return (
@@ -63,8 +62,7 @@ function FailureNotice({ article, actions, title }: ArticlePartProps & { title: 
 
     return (
         <Notice
-            tone={article.status === "failed" ? "danger" : "warning"}
-            icon="alert-circle-outline"
+            {...HALTED_APPEARANCES[article.status === "failed" ? "failed" : "retrying"]}
             title={title}
             message={getErrorMessage({
                 code: article.retryErrorCode ?? article.errorCode ?? undefined,

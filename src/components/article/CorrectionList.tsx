@@ -13,51 +13,42 @@ import { useAddCorrectionMutation, useRemoveCorrectionMutation } from "@/store/a
 /** The reader's corrections of an article, each "Waiting" or "Applied". Removing one offers Undo. */
 export function CorrectionList({ corrections }: { corrections: Correction[] }): ReactNode {
     const { t } = useTranslation();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [addCorrection] = useAddCorrectionMutation();
     const [removeCorrection] = useRemoveCorrectionMutation();
 
     async function removeWithUndo({ id, articleId, text }: Correction): Promise<void> {
-        if (await reportFailure(removeCorrection(id))) {
-            showToast({
-                message: t("article.corrections.removed"),
-                action: { label: t("common.undo"), onPress: () => reportFailure(addCorrection({ articleId, text })) },
-            });
-        }
+        await reportResult(removeCorrection(id), t("article.corrections.removed"), () =>
+            addCorrection({ articleId, text }),
+        );
     }
 
     if (corrections.length === 0) {
         return null;
     }
     return (
-        <View className="mt-2">
-            <CardRowGroup label={t("article.corrections.title")}>
-                {corrections.map((correction) => (
-                    <View key={correction.id} className="-mr-3 flex-row items-center gap-1">
-                        <View className="flex-1 items-start gap-1.5 py-3">
-                            <AppText selectable variant="callout">
-                                {correction.text}
-                            </AppText>
-                            {correction.applied ? (
-                                <StatusPill tone="success" icon="checkmark" label={t("article.corrections.applied")} />
-                            ) : (
-                                <StatusPill
-                                    tone="warning"
-                                    icon="time-outline"
-                                    label={t("article.corrections.waiting")}
-                                />
-                            )}
-                        </View>
-                        <IconButton
-                            icon="trash-outline"
-                            size={18}
-                            color="foreground-muted"
-                            label={t("article.corrections.remove")}
-                            onPress={() => removeWithUndo(correction)}
-                        />
+        <CardRowGroup label={t("article.corrections.title")}>
+            {corrections.map((correction) => (
+                <View key={correction.id} className="-mr-3 flex-row items-center gap-1">
+                    <View className="flex-1 items-start gap-1.5 py-3">
+                        <AppText selectable variant="callout">
+                            {correction.text}
+                        </AppText>
+                        {correction.applied ? (
+                            <StatusPill tone="success" icon="checkmark" label={t("article.corrections.applied")} />
+                        ) : (
+                            <StatusPill tone="warning" icon="time-outline" label={t("article.corrections.waiting")} />
+                        )}
                     </View>
-                ))}
-            </CardRowGroup>
-        </View>
+                    <IconButton
+                        icon="trash-outline"
+                        size={18}
+                        color="foreground-muted"
+                        label={t("article.corrections.remove")}
+                        onPress={() => removeWithUndo(correction)}
+                    />
+                </View>
+            ))}
+        </CardRowGroup>
     );
 }

@@ -13,12 +13,11 @@ type DeleteArticleSheetProps = SheetProps & { article: Pick<Article, "id" | "tit
 /** Confirms the deletion of an article, and names the concepts that go with it. */
 export function DeleteArticleSheet({ article, onDeleted, ...sheetProps }: DeleteArticleSheetProps): ReactNode {
     const { t } = useTranslation();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [deleteArticle] = useDeleteArticleMutation();
 
     async function confirmDeletion(): Promise<void> {
-        if (await reportFailure(deleteArticle(article.id))) {
-            showToast({ message: t("article.delete.done") });
+        if (await reportResult(deleteArticle(article.id), t("article.delete.done"))) {
             onDeleted?.();
         }
     }

@@ -15,7 +15,7 @@ export type ArticlePartProps = { article: ArticleDetail; actions: ArticleActions
 /** Holds the actions of the article screen, which both its menu and its header offer. */
 export function useArticleActions(articleId: string): ArticleActions {
     const { t } = useTranslation();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [requestReprocessing] = useReprocessArticleMutation();
 
     return {
@@ -25,9 +25,7 @@ export function useArticleActions(articleId: string): ArticleActions {
         replaceTextSheet: useSheet(),
         deleteSheet: useSheet(),
         async reprocessArticle() {
-            if (await reportFailure(requestReprocessing(articleId))) {
-                showToast({ message: t("article.reprocess.started") });
-            }
+            await reportResult(requestReprocessing(articleId), t("article.reprocess.started"));
         },
     };
 }

@@ -23,7 +23,7 @@ export function AnswerSources({
     const { t } = useTranslation();
     return (
         <View className="-mb-1.5 border-t border-border pt-3.5">
-            <SectionLabel label={t("chat.sources")} className="mb-1" />
+            <SectionLabel label={t("common.sources")} className="mb-1" />
             {listSources(citations).map((citation) => (
                 <AnswerSourceRow
                     key={citation.articleId}

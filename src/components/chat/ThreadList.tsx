@@ -1,19 +1,16 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StatusBanners } from "@/components/banners/StatusBanners";
 import { ThreadRow } from "@/components/chat/ThreadRow";
 import { ThreadSheets, useThreadSheets } from "@/components/chat/ThreadSheets";
 import { Button } from "@/components/controls/Button";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/components/controls/FloatingButton";
 import { BannerScrollView } from "@/components/layout/BannerScrollView";
+import { TabList } from "@/components/layout/TabList";
 import { ThreadListSkeleton } from "@/components/skeletons/ThreadListSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import type { ChatThreadSummary } from "@/models/chat";
 import { useListChatThreadsQuery } from "@/store/chatApi";
 
 const FIRST_PAGE_SIZE = 40;
@@ -25,8 +22,6 @@ export function ThreadList(): ReactNode {
     const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
     const { data: threads, isError, refetch } = useListChatThreadsQuery(limit);
     const sheets = useThreadSheets();
-    const listRef = useRef<FlashListRef<ChatThreadSummary>>(null);
-    useScrollToTop(listRef);
 
     function renderContent(): ReactNode {
         if (isError || !threads) {
@@ -51,10 +46,9 @@ export function ThreadList(): ReactNode {
         }
         return (
             <>
-                <FlashList
-                    ref={listRef}
+                <TabList
                     data={threads}
-                    keyExtractor={(thread) => thread.id}
+
                     renderItem={({ item }) => (
                         <ThreadRow
                             thread={item}
@@ -63,10 +57,7 @@ export function ThreadList(): ReactNode {
                         />
                     )}
                     onEndReached={() => threads.length === limit && setLimit(limit * 2)}
-                    // Anchoring to the first row would hide a thread that moves above it.
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-                    ListHeaderComponent={StatusBanners}
+                    bottomPadding={FLOATING_BUTTON_CLEARANCE}
                 />
                 <FloatingButton
                     icon="create-outline"

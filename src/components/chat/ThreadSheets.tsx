@@ -28,7 +28,7 @@ export function ThreadSheets({
     onDeleted,
 }: ThreadSheetControllers & { onDeleted?: () => void }): ReactNode {
     const { t } = useTranslation();
-    const { reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [renameThread] = useRenameChatThreadMutation();
     const [deleteThread] = useDeleteChatThreadMutation();
     const { value: menuThread } = menuSheet;
@@ -36,7 +36,7 @@ export function ThreadSheets({
     const { value: threadToDelete } = deleteSheet;
 
     async function confirmDeletion(threadId: string): Promise<void> {
-        if (await reportFailure(deleteThread(threadId))) {
+        if (await reportResult(deleteThread(threadId), t("chat.delete.done"))) {
             onDeleted?.();
         }
     }
@@ -46,7 +46,7 @@ export function ThreadSheets({
             {menuThread && (
                 <MenuSheet
                     {...menuSheet.sheetProps}
-                    title={t("chat.menuTitle")}
+                    title={menuThread.title}
                     items={[
                         {
                             label: t("common.rename"),

@@ -43,7 +43,11 @@ export function ConceptActionSheets({ page, menuProps }: { page: ConceptPage; me
             <BottomSheet {...editSheet.sheetProps} title={t("concept.edit.title")}>
                 <EditConceptForm page={page} onSaved={editSheet.closeSheet} onRequestMerge={requestMerge} />
             </BottomSheet>
-            <BottomSheet {...pickerSheet.sheetProps} title={t("concept.merge.pickerTitle")} layout="list">
+            <BottomSheet
+                {...pickerSheet.sheetProps}
+                title={t("common.mergePickerTitle", { name: page.title })}
+                layout="list"
+            >
                 <MergePicker conceptId={page.id} onSelect={requestMerge} />
             </BottomSheet>
             {confirmationSheet.value && (

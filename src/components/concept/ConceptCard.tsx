@@ -43,7 +43,7 @@ export const ConceptCard = memo(function ConceptCard({ concept }: { concept: Con
             onPress={() => openScreen("Concept", { conceptId: id })}
             className="px-5 py-1.5"
         >
-            <Card className="gap-1.5 px-4 py-3.5">
+            <Card className="gap-1.5 p-4">
                 <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
                     <AppText variant="rowTitle" lang={lang} className="shrink">
                         {title}

@@ -21,13 +21,14 @@ export function MergeConfirmationSheet({
     ...sheetProps
 }: MergeConfirmationSheetProps): ReactNode {
     const { t } = useTranslation();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [mergeConcepts] = useMergeConceptsMutation();
 
     async function confirmMerge(): Promise<void> {
-        if (await reportFailure(mergeConcepts({ mergedConceptId: merged.id, targetConceptId: target.id }))) {
-            showToast({ message: t("concept.merge.done", { target: target.title }) });
-        }
+        await reportResult(
+            mergeConcepts({ mergedConceptId: merged.id, targetConceptId: target.id }),
+            t("concept.merge.done", { target: target.title }),
+        );
     }
 
     return (

@@ -3,15 +3,12 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PickerRow } from "@/components/controls/PickerRow";
 import { SearchField } from "@/components/controls/SearchField";
-import { Touchable } from "@/components/controls/Touchable";
-import { Skeleton, SkeletonBar } from "@/components/skeletons/Skeleton";
-import { AppText } from "@/components/ui/AppText";
+import { RowListSkeleton } from "@/components/skeletons/RowListSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Icon } from "@/components/ui/Icon";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
-import { StatusPill } from "@/components/ui/StatusPill";
-import type { MergeCandidate, MergeTarget } from "@/models/concept";
+import type { MergeTarget } from "@/models/concept";
 import { useListMergeCandidatesQuery } from "@/store/conceptApi";
 
 type MergePickerProps = { conceptId: string; onSelect: (target: MergeTarget) => void };
@@ -27,13 +24,7 @@ export function MergePicker({ conceptId, onSelect }: MergePickerProps): ReactNod
             return <LoadErrorState onRetry={refetch} />;
         }
         if (!candidates) {
-            return (
-                <Skeleton className="gap-10 p-5">
-                    <SkeletonBar className="h-5 w-1/2" />
-                    <SkeletonBar className="h-5 w-2/3" />
-                    <SkeletonBar className="h-5 w-1/3" />
-                </Skeleton>
-            );
+            return <RowListSkeleton />;
         }
         if (candidates.length === 0) {
             const state = query.trim() === "" ? "merge.empty" : "noResults";
@@ -43,7 +34,15 @@ export function MergePicker({ conceptId, onSelect }: MergePickerProps): ReactNod
             <FlashList
                 data={candidates}
                 keyExtractor={(candidate) => candidate.id}
-                renderItem={({ item }) => <CandidateRow candidate={item} onPress={() => onSelect(item)} />}
+                renderItem={({ item }) => (
+                    <PickerRow
+                        title={item.title}
+                        lang={item.lang}
+                        description={t("concept.sourceCount", { count: item.sourceCount })}
+                        suggestionLabel={item.isLikelyDuplicate ? t("concept.merge.likelyDuplicate") : undefined}
+                        onPress={() => onSelect(item)}
+                    />
+                )}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
@@ -58,37 +57,5 @@ export function MergePicker({ conceptId, onSelect }: MergePickerProps): ReactNod
             </View>
             {renderCandidates()}
         </View>
-    );
-}
-
-function CandidateRow({ candidate, onPress }: { candidate: MergeCandidate; onPress: () => void }): ReactNode {
-    const { title, lang, sourceCount, isLikelyDuplicate } = candidate;
-    const { t } = useTranslation();
-    const sourceCountText = t("concept.sourceCount", { count: sourceCount });
-    const label = [title, sourceCountText, ...(isLikelyDuplicate ? [t("concept.merge.likelyDuplicate")] : [])].join(
-        ", ",
-    );
-
-    return (
-        <Touchable
-            aria-label={label}
-            onPress={onPress}
-            className="mx-5 flex-row items-center gap-3 border-b border-border py-3"
-        >
-            <View className="flex-1 gap-0.5">
-                <AppText variant="smallTitle" lang={lang}>
-                    {title}
-                </AppText>
-                <View className="flex-row flex-wrap items-center gap-x-2">
-                    <AppText variant="metadata" color="foreground-muted">
-                        {sourceCountText}
-                    </AppText>
-                    {isLikelyDuplicate && (
-                        <StatusPill tone="primary" icon="copy-outline" label={t("concept.merge.likelyDuplicate")} />
-                    )}
-                </View>
-            </View>
-            <Icon name="chevron-forward" size={16} color="foreground-muted" />
-        </Touchable>
     );
 }

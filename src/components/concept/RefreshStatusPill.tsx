@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { StatusPill } from "@/components/ui/StatusPill";
 import type { RefreshStatus } from "@/domain/concepts/getRefreshStatus";
+import { HALTED_APPEARANCES } from "@/styles/haltedAppearances";
 
 export const REFRESH_STATUS_APPEARANCES = {
     updating: { tone: "primary" },
-    waitingForAI: { tone: "warning", icon: "pause-outline" },
-    retrying: { tone: "warning", icon: "time-outline" },
-    failed: { tone: "danger", icon: "alert-circle-outline" },
+    waitingForAI: HALTED_APPEARANCES.paused,
+    retrying: HALTED_APPEARANCES.retrying,
+    failed: HALTED_APPEARANCES.failed,
 } as const;
 
 /** Says that a concept is updating, or why it is waiting. */

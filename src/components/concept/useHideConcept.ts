@@ -7,16 +7,11 @@ import { useHideConceptMutation, useRestoreConceptMutation } from "@/store/conce
 /** Returns a function that hides a concept and offers Undo in a toast. */
 export function useHideConcept(): (concept: ConceptReference) => Promise<void> {
     const { t } = useTranslation();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [hideConcept] = useHideConceptMutation();
     const [restoreConcept] = useRestoreConceptMutation();
 
     return async ({ id, title }) => {
-        if (await reportFailure(hideConcept(id))) {
-            showToast({
-                message: t("concept.hide.done", { title }),
-                action: { label: t("common.undo"), onPress: () => reportFailure(restoreConcept(id)) },
-            });
-        }
+        await reportResult(hideConcept(id), t("concept.hide.done", { title }), () => restoreConcept(id));
     };
 }

@@ -35,7 +35,11 @@ export function CardRow({
     const showsChevron = onPress !== undefined && trailingControl === undefined && isSelected === undefined;
     const content = (
         <>
-            {icon && <Icon name={icon} color={isDestructive ? "danger" : "primary"} />}
+            {icon && (
+                <View className={description ? "self-start pt-3" : ""}>
+                    <Icon name={icon} color={isDestructive ? "danger" : "primary"} />
+                </View>
+            )}
             <View className="flex-1 gap-0.5 py-2.5">
                 <View className="flex-row flex-wrap items-center justify-between gap-x-3">
                     <AppText color={isDestructive ? "danger" : "foreground"} className="shrink">

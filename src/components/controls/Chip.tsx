@@ -29,7 +29,7 @@ export function Chip({ label, onPress, accessibilityLabel, icon, trailingIcon, i
             className="min-h-11 min-w-11 max-w-full justify-center py-1"
         >
             <View
-                className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-[13px] ${colorClasses}`}
+                className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-[13px] py-1 ${colorClasses}`}
             >
                 {icon && <Icon name={icon} size={15} color={color} />}
                 <AppText variant="chipLabel" color={color} numberOfLines={1} className="shrink">

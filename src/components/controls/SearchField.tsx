@@ -12,7 +12,9 @@ type SearchFieldProps = { value: string; onChangeText: (text: string) => void; p
 export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps): ReactNode {
     const { t } = useTranslation();
     return (
-        <View className="flex-row items-center gap-2 rounded-input bg-surface-muted pl-3">
+        <View
+            className={`flex-row items-center gap-2 rounded-input bg-surface-muted ${value === "" ? "px-3" : "pl-3"}`}
+        >
             <Icon name="search-outline" size={18} color="foreground-muted" />
             <BaseTextInput
                 role="searchbox"

@@ -36,7 +36,7 @@ export function StackScreen({ title, titleLang, isTinted = false, onOpenMenu, ch
                                 lang={titleLang}
                                 numberOfLines={1}
                                 maxFontSizeMultiplier={1.4}
-                                className="text-center"
+                                className="pt-0.5 text-center"
                             >
                                 {title}
                             </AppText>

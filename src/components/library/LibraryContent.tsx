@@ -33,7 +33,7 @@ export function LibraryContent({ onAddItem }: { onAddItem: () => void }): ReactN
                     <Button
                         variant="secondary"
                         icon="share-outline"
-                        label={t("library.empty.shareGuide")}
+                        label={t("share.guide.title")}
                         onPress={() => openScreen("ShareGuide")}
                     />
                 </EmptyState>

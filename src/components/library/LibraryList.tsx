@@ -1,14 +1,12 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef, useState, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DeleteArticleSheet } from "@/components/article/DeleteArticleSheet";
-import { StatusBanners } from "@/components/banners/StatusBanners";
 import { Button } from "@/components/controls/Button";
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/controls/FloatingButton";
 import { SearchField } from "@/components/controls/SearchField";
+import { TabList } from "@/components/layout/TabList";
 import { LibraryRow } from "@/components/library/LibraryRow";
 import { TagFilterRow } from "@/components/tag/TagFilterRow";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -24,7 +22,7 @@ type LibraryListProps = {
     onEndReached: () => void;
 };
 
-/** The Library's rows. The banners and filters scroll away with them, which keeps a small screen usable. */
+/** The Library's rows below its search field and tag filter. */
 export function LibraryList({
     items,
     matchedQuery,
@@ -33,33 +31,20 @@ export function LibraryList({
     onEndReached,
 }: LibraryListProps): ReactNode {
     const { t } = useTranslation();
-    const listRef = useRef<FlashListRef<LibraryItem>>(null);
-    const [isHeaderVisible, setIsHeaderVisible] = useState(true);
     const deleteSheet = useSheet<LibraryItem>();
-    useScrollToTop(listRef);
 
     return (
         <>
-            <FlashList
-                ref={listRef}
+            <TabList
                 data={items}
-                keyExtractor={(item) => item.id}
+
                 renderItem={({ item }) => (
                     <LibraryRow item={item} query={matchedQuery} onDelete={deleteSheet.openSheet} />
                 )}
                 onEndReached={onEndReached}
-                onEndReachedThreshold={1.5}
-                onScroll={({ nativeEvent }) =>
-                    setIsHeaderVisible(nativeEvent.contentOffset.y <= (listRef.current?.getFirstItemOffset() ?? 0))
-                }
-                // Anchoring to a row at the top would hide a new article, and move the search field while typing.
-                maintainVisibleContentPosition={{ disabled: isHeaderVisible }}
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-                ListHeaderComponent={
+                bottomPadding={FLOATING_BUTTON_CLEARANCE}
+                filters={
                     <View>
-                        <StatusBanners />
                         <View className="px-5 pb-1.5">
                             <SearchField
                                 value={filter.query}
@@ -70,7 +55,7 @@ export function LibraryList({
                         <TagFilterRow selectedTagId={filter.tagId} onSelectTag={(tagId) => onChangeFilter({ tagId })} />
                     </View>
                 }
-                ListEmptyComponent={
+                noResultsState={
                     <EmptyState
                         title={t("library.noResults.title")}
                         message={t(

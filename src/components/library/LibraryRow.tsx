@@ -15,6 +15,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { useLiveValue } from "@/hooks/useLiveValue";
 import type { LibraryItem } from "@/models/library";
 import { useFindSearchMatchQuery } from "@/store/libraryApi";
+import { isHaltedStatus } from "@/styles/haltedAppearances";
 
 type LibraryRowProps = { item: LibraryItem; query: string; onDelete: (item: LibraryItem) => void };
 
@@ -22,12 +23,13 @@ type LibraryRowProps = { item: LibraryItem; query: string; onDelete: (item: Libr
 export const LibraryRow = memo(function LibraryRow({ item, query, onDelete }: LibraryRowProps): ReactNode {
     const { t } = useTranslation();
     const { openScreen } = useAppNavigation();
-    const { formatDay } = useFormatters();
+    const { formatDay, joinDetails } = useFormatters();
     const getArticleOrigin = useArticleOrigin();
     const status = useLiveValue(({ isOnline }) => getDisplayStatus(item, isOnline));
     const { currentData: match } = useFindSearchMatchQuery(query === "" ? skipToken : { articleId: item.id, query });
     const metadata = [getArticleOrigin(item), formatDay(item.createdAt)];
     const snippet = match?.snippet;
+    const isInProgress = status !== "done" && !isHaltedStatus(status);
 
     return (
         <SwipeableRow
@@ -57,9 +59,15 @@ export const LibraryRow = memo(function LibraryRow({ item, query, onDelete }: Li
                         ranges={snippet.ranges}
                     />
                 )}
-                <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-                    <AppText variant="metadata" color="foreground-muted" className="shrink">
-                        {metadata.join(" · ")}
+                <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                    {/* A wrapping pill would change the row height at every step, so the text is truncated instead. */}
+                    <AppText
+                        variant="metadata"
+                        color="foreground-muted"
+                        numberOfLines={isInProgress ? 1 : undefined}
+                        className={isInProgress ? "min-w-11 flex-1" : "shrink"}
+                    >
+                        {joinDetails(metadata)}
                     </AppText>
                     <ArticleStatusPill status={status} />
                 </View>

@@ -14,9 +14,9 @@ import { getJobSubjectId, type QueueFailure } from "@/models/job";
 
 /** An item whose last attempt failed, with the reason and the time of the next attempt. It opens the item. */
 export function QueueFailureRow({ failure }: { failure: QueueFailure }): ReactNode {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
     const { openScreen } = useAppNavigation();
-    const { formatLanguageName } = useFormatters();
+    const { formatLanguageName, formatTime } = useFormatters();
     const getErrorMessage = useErrorMessage();
     const deviceLanguageTag = useLiveValue((liveValues) => liveValues.deviceLanguageTag);
     const language = formatLanguageName(failure.languageTag ?? deviceLanguageTag);
@@ -30,14 +30,6 @@ export function QueueFailureRow({ failure }: { failure: QueueFailure }): ReactNo
         }
     }
 
-    function formatNextAttempt(): string {
-        const time = new Date(failure.nextAttemptAt).toLocaleTimeString(i18n.language, {
-            hour: "numeric",
-            minute: "2-digit",
-        });
-        return t("queue.nextAttempt", { time });
-    }
-
     return (
         <Touchable onPress={openSubject} className="flex-row items-center gap-3 border-t border-border py-3.5">
             <View className="flex-1 gap-1">
@@ -49,7 +41,11 @@ export function QueueFailureRow({ failure }: { failure: QueueFailure }): ReactNo
                 </AppText>
                 {failure.nextAttemptAt > 0 && (
                     <View className="mt-1 flex-row">
-                        <StatusPill tone="warning" icon="time-outline" label={formatNextAttempt()} />
+                        <StatusPill
+                            tone="warning"
+                            icon="time-outline"
+                            label={t("queue.nextAttempt", { time: formatTime(failure.nextAttemptAt) })}
+                        />
                     </View>
                 )}
             </View>

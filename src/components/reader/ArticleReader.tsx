@@ -82,7 +82,8 @@ export function ArticleReader({ article, excerpt, header, onScrollOffsetChange }
                     }
                 />
             </View>
-            {isTogglePinned && <View className="absolute top-0 w-full">{toggle}</View>}
+            {/* The pinned toggle covers the hairline of the bar, and so becomes part of it. */}
+            {isTogglePinned && <View className="absolute top-0 -mt-px w-full border-b border-border">{toggle}</View>}
         </View>
     );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HiddenItemRow, type HiddenItem } from "@/components/settings/HiddenItemRow";
-import { SettingsListSkeleton } from "@/components/skeletons/SettingsListSkeleton";
+import { RowListSkeleton } from "@/components/skeletons/RowListSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -27,7 +27,7 @@ export function HiddenItemList(): ReactNode {
         return <LoadErrorState onRetry={() => Promise.all([concepts.refetch(), tags.refetch()])} />;
     }
     if (!concepts.data || !tags.data) {
-        return <SettingsListSkeleton />;
+        return <RowListSkeleton />;
     }
 
     const conceptItems = concepts.data.map(({ id, title, lang, sourceCount }) => ({
@@ -35,9 +35,7 @@ export function HiddenItemList(): ReactNode {
         name: title,
         lang,
         description:
-            sourceCount > 0
-                ? t("settings.hidden.sourceCount", { count: sourceCount })
-                : t("settings.hidden.withoutSources"),
+            sourceCount > 0 ? t("concept.sourceCount", { count: sourceCount }) : t("settings.hidden.withoutSources"),
         restoreItem: () => restoreConcept(id),
     }));
     const tagItems = tags.data.map(({ id, name, articleCount }) => ({
@@ -48,7 +46,7 @@ export function HiddenItemList(): ReactNode {
     }));
     const entries = [
         ...createSection(t("settings.hidden.concepts"), conceptItems),
-        ...createSection(t("settings.hidden.tags"), tagItems),
+        ...createSection(t("tags.title"), tagItems),
     ];
 
     if (entries.length === 0) {

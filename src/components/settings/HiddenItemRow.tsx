@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { TextButton } from "@/components/controls/TextButton";
-import { AppText } from "@/components/ui/AppText";
+import { RowText } from "@/components/ui/RowText";
 import { useToast } from "@/components/ui/useToast";
 import type { DisplayableError } from "@/hooks/useErrorMessage";
 
@@ -18,25 +18,16 @@ export type HiddenItem = {
 /** A hidden concept or tag with its Restore action. */
 export function HiddenItemRow({ item }: { item: HiddenItem }): ReactNode {
     const { t } = useTranslation();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const { name, lang, description } = item;
 
     async function restoreItem(): Promise<void> {
-        if (await reportFailure(item.restoreItem())) {
-            showToast({ message: t("settings.hidden.restored", { name }) });
-        }
+        await reportResult(item.restoreItem(), t("settings.hidden.restored", { name }));
     }
 
     return (
         <View className="mx-5 flex-row flex-wrap items-center gap-x-4 border-b border-border py-3">
-            <View className="min-w-[45%] flex-1 gap-0.5">
-                <AppText variant="smallTitle" lang={lang}>
-                    {name}
-                </AppText>
-                <AppText variant="metadata" color="foreground-muted">
-                    {description}
-                </AppText>
-            </View>
+            <RowText title={name} lang={lang} description={description} />
             <TextButton
                 label={t("common.restore")}
                 accessibilityLabel={t("settings.hidden.restoreItem", { name })}

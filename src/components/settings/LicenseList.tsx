@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CardRow } from "@/components/controls/CardRow";
 import { BottomSheet } from "@/components/sheets/BottomSheet";
-import { SettingsListSkeleton } from "@/components/skeletons/SettingsListSkeleton";
+import { RowListSkeleton } from "@/components/skeletons/RowListSkeleton";
 import { AppText } from "@/components/ui/AppText";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import { useSheet } from "@/hooks/useSheet";
@@ -24,7 +24,7 @@ export function LicenseList(): ReactNode {
         return <LoadErrorState onRetry={refetch} />;
     }
     if (!notices) {
-        return <SettingsListSkeleton />;
+        return <RowListSkeleton />;
     }
     return (
         <>

@@ -21,14 +21,12 @@ const GUARANTEES = [
 export function RegenerationSheet({ offer, ...props }: SheetProps & { offer: RegenerationOffer }): ReactNode {
     const { t } = useTranslation();
     const { formatLanguageName } = useFormatters();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [startRegeneration] = useStartRegenerationMutation();
     const language = formatLanguageName(offer.language);
 
     async function regenerateAll(): Promise<void> {
-        if (await reportFailure(startRegeneration())) {
-            showToast({ message: t("language.regenerate.started") });
-        }
+        await reportResult(startRegeneration(), t("language.regenerate.started"));
     }
 
     return (

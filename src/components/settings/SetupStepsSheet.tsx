@@ -48,7 +48,7 @@ export function SetupStepsSheet({
             {offersSettings ? (
                 <Button label={t("common.openSettings")} onPress={() => Linking.openSettings()} />
             ) : (
-                <Button variant="secondary" label={t("common.done")} onPress={props.onClose} />
+                <Button label={t("common.done")} onPress={props.onClose} />
             )}
         </BottomSheet>
     );

@@ -1,16 +1,13 @@
-import { useTranslation } from "react-i18next";
-
 import { useFormatters } from "@/hooks/useFormatters";
 import { LANGUAGE_ENDONYMS, LANGUAGES, type Language } from "@/models/language";
 
 /** Returns the supported languages for a picker: each in its own script, above its name in the interface language. */
-export function useLanguageOptions(): { value: Language; label: string; description?: string }[] {
-    const { i18n } = useTranslation();
-    const { formatLanguageName } = useFormatters();
+export function useLanguageOptions(): { value: Language; label: string; description: string }[] {
+    const { formatLanguageLabel } = useFormatters();
 
     return LANGUAGES.map((language) => ({
         value: language,
         label: LANGUAGE_ENDONYMS[language],
-        description: language === i18n.language ? undefined : formatLanguageName(language),
+        description: formatLanguageLabel(language),
     }));
 }

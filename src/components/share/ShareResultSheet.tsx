@@ -36,7 +36,7 @@ export function ShareResultSheet({ result, ...sheetProps }: SheetProps & { resul
             {isSaved ? (
                 <SharedTagChooser key={savedItemIds[0]} itemIds={savedItemIds} onDone={sheetProps.onClose} />
             ) : (
-                <Button variant="secondary" label={t("common.done")} onPress={sheetProps.onClose} />
+                <Button label={t("common.done")} onPress={sheetProps.onClose} />
             )}
         </BottomSheet>
     );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Skeleton, SkeletonBar } from "@/components/skeletons/Skeleton";
+import { Skeleton, SkeletonBar, SkeletonChips } from "@/components/skeletons/Skeleton";
+import { Card } from "@/components/ui/Card";
 
 const TEXT_LINE_COUNT = 6;
 
@@ -11,7 +12,13 @@ export function ArticleSkeleton(): ReactNode {
             <SkeletonBar className="h-7" />
             <SkeletonBar className="h-7 w-1/2" />
             <SkeletonBar className="h-3 w-2/3" />
-            <SkeletonBar className="my-4 h-48" />
+            <SkeletonChips widthClasses={["w-20", "w-20", "w-16"]} />
+            <Card className="mb-4 gap-4 p-4">
+                <SkeletonBar className="h-3 w-1/4" />
+                <SkeletonBar className="h-4 w-4/5" />
+                <SkeletonBar className="h-4" />
+                <SkeletonBar className="h-4 w-2/3" />
+            </Card>
             {Array.from({ length: TEXT_LINE_COUNT }, (_, index) => (
                 <SkeletonBar key={index} className="h-4" />
             ))}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Skeleton, SkeletonBar } from "@/components/skeletons/Skeleton";
+import { Skeleton, SkeletonBar, SkeletonChips } from "@/components/skeletons/Skeleton";
 import { Card } from "@/components/ui/Card";
 
 const TITLE_WIDTH_CLASSES = ["w-1/2", "w-1/3", "w-2/3"];
@@ -10,10 +10,9 @@ const TITLE_WIDTH_CLASSES = ["w-1/2", "w-1/3", "w-2/3"];
 export function KnowledgeSkeleton(): ReactNode {
     return (
         <Skeleton className="gap-3 px-5">
-            <SkeletonBar className="h-11 w-full" />
-            <View className="flex-row gap-2">
-                <SkeletonBar className="h-8 w-1/3" />
-                <SkeletonBar className="h-8 w-1/3" />
+            <View className="-mb-1.5 gap-1.5">
+                <View className="h-11 rounded-input bg-surface-muted" />
+                <SkeletonChips widthClasses={["w-28", "w-28"]} />
             </View>
             {TITLE_WIDTH_CLASSES.map((widthClass) => (
                 <Card key={widthClass} className="gap-3 p-4">

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Skeleton, SkeletonBar } from "@/components/skeletons/Skeleton";
+import { Skeleton, SkeletonBar, SkeletonChips } from "@/components/skeletons/Skeleton";
 
 const ROW_COUNT = 6;
 
@@ -9,7 +9,8 @@ const ROW_COUNT = 6;
 export function LibrarySkeleton(): ReactNode {
     return (
         <Skeleton className="px-5">
-            <SkeletonBar className="mb-2 h-11" />
+            <View className="mb-1.5 h-11 rounded-input bg-surface-muted" />
+            <SkeletonChips widthClasses={["w-11", "w-20", "w-16", "w-20"]} />
             {Array.from({ length: ROW_COUNT }, (_, index) => (
                 <View key={index} className="flex-row gap-3.5 border-b border-border py-4">
                     <SkeletonBar className="h-10 w-10" />

@@ -12,6 +12,17 @@ export function Skeleton({ className, children }: { className?: string; children
     );
 }
 
+/** The shape of a row of chips. */
+export function SkeletonChips({ widthClasses }: { widthClasses: string[] }): ReactNode {
+    return (
+        <View className="min-h-11 flex-row items-center gap-2">
+            {widthClasses.map((widthClass, index) => (
+                <View key={index} className={`min-h-[34px] rounded-full bg-surface-muted ${widthClass}`} />
+            ))}
+        </View>
+    );
+}
+
 /** One shape of a skeleton. `className` sets its size. */
 export function SkeletonBar({ className }: { className: string }): ReactNode {
     return <View className={`rounded-lg bg-surface-muted ${className}`} />;

@@ -18,14 +18,15 @@ type MergeTagsSheetProps = SheetProps & MergeProposal & { tag: TagSummary };
 /** Confirms and performs the merge of `tag` into `targetTag`. */
 export function MergeTagsSheet({ tag, targetTag, isNameConflict, ...sheetProps }: MergeTagsSheetProps): ReactNode {
     const { t } = useTranslation();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [mergeTags] = useMergeTagsMutation();
     const target = targetTag.name;
 
     async function confirmMerge(): Promise<void> {
-        if (await reportFailure(mergeTags({ mergedTagId: tag.id, targetTagId: targetTag.id }))) {
-            showToast({ message: t("tags.merge.done", { target }) });
-        }
+        await reportResult(
+            mergeTags({ mergedTagId: tag.id, targetTagId: targetTag.id }),
+            t("tags.merge.done", { target }),
+        );
     }
 
     return (
@@ -33,7 +34,7 @@ export function MergeTagsSheet({ tag, targetTag, isNameConflict, ...sheetProps }
             {...sheetProps}
             title={t(isNameConflict ? "tags.rename.conflictTitle" : "tags.merge.confirmTitle", { target })}
             message={t("tags.merge.message", { count: tag.articleCount, name: tag.name, target })}
-            confirmLabel={t("tags.merge.confirm")}
+            confirmLabel={t("common.merge")}
             onConfirm={confirmMerge}
         />
     );

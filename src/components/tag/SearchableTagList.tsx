@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SearchField } from "@/components/controls/SearchField";
-import { TagListSkeleton } from "@/components/skeletons/TagListSkeleton";
+import { RowListSkeleton } from "@/components/skeletons/RowListSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import type { TagSummary } from "@/models/tag";
@@ -44,7 +44,7 @@ export function SearchableTagList({
             return <LoadErrorState onRetry={refetch} />;
         }
         if (!tags) {
-            return <TagListSkeleton />;
+            return <RowListSkeleton />;
         }
         if (tags.length === 0) {
             return <EmptyState title={t("tags.noResults.title")} message={t("tags.noResults.message")} />;
@@ -54,7 +54,7 @@ export function SearchableTagList({
                 data={tags}
                 keyExtractor={(tag) => tag.id}
                 renderItem={({ item }) => renderTag(item)}
-                ItemSeparatorComponent={RowSeparator}
+
                 onEndReached={loadMoreTags}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardDismissMode="on-drag"
@@ -69,7 +69,7 @@ export function SearchableTagList({
     }
     return (
         <View className="flex-1">
-            <View className="px-5 pb-2">
+            <View className="px-5 pb-1">
                 <SearchField
                     value={request.query}
                     onChangeText={(query) => setRequest({ query, limit: FIRST_PAGE_SIZE })}
@@ -79,8 +79,4 @@ export function SearchableTagList({
             {renderResults()}
         </View>
     );
-}
-
-function RowSeparator(): ReactNode {
-    return <View className="mx-5 h-px bg-border" />;
 }

@@ -35,14 +35,9 @@ export function TagActionSheets({ tag, onHide, ...menuProps }: TagActionSheetsPr
                 {...menuProps}
                 title={tag.name}
                 items={[
-                    { label: t("common.rename"), icon: "create-outline", onPress: renameSheet.openSheet },
+                    { label: t("common.rename"), icon: "pencil-outline", onPress: renameSheet.openSheet },
                     { label: t("tags.merge.action"), icon: "git-merge-outline", onPress: pickerSheet.openSheet },
-                    {
-                        label: t("common.hide"),
-                        description: t("tags.hide.description"),
-                        icon: "eye-off-outline",
-                        onPress: () => onHide(tag),
-                    },
+                    { label: t("common.hide"), icon: "eye-off-outline", onPress: () => onHide(tag) },
                 ]}
             />
             <TextInputSheet
@@ -55,7 +50,7 @@ export function TagActionSheets({ tag, onHide, ...menuProps }: TagActionSheetsPr
             />
             <TagPickerSheet
                 {...pickerSheet.sheetProps}
-                title={t("tags.merge.pickerTitle", { name: tag.name })}
+                title={t("common.mergePickerTitle", { name: tag.name })}
                 excludedTagId={tag.id}
                 onSelectTag={(targetTag) => mergeSheet.openSheet({ targetTag, isNameConflict: false })}
             />

@@ -16,18 +16,13 @@ import { useHideTagMutation, useRestoreTagMutation } from "@/store/tagApi";
 export function TagManager(): ReactNode {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
-    const { showToast, reportFailure } = useToast();
+    const { reportResult } = useToast();
     const [hideTag] = useHideTagMutation();
     const [restoreTag] = useRestoreTagMutation();
     const menuSheet = useSheet<TagSummary>();
 
     async function hideTagWithUndo({ id, name }: TagSummary): Promise<void> {
-        if (await reportFailure(hideTag(id))) {
-            showToast({
-                message: t("tags.hide.done", { name }),
-                action: { label: t("common.undo"), onPress: () => reportFailure(restoreTag(id)) },
-            });
-        }
+        await reportResult(hideTag(id), t("tags.hide.done", { name }), () => restoreTag(id));
     }
 
     return (

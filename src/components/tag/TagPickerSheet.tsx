@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { CardRow } from "@/components/controls/CardRow";
+import { PickerRow } from "@/components/controls/PickerRow";
 import { BottomSheet } from "@/components/sheets/BottomSheet";
 import { SearchableTagList } from "@/components/tag/SearchableTagList";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -32,15 +31,12 @@ export function TagPickerSheet({
 
     function renderTag(tag: TagSummary): ReactElement {
         return (
-            <View className="px-5">
-                <CardRow
-                    icon="pricetag-outline"
-                    label={tag.name}
-                    value={t("tags.articleCount", { count: tag.articleCount })}
-                    isSelected={tag.id === selectedTagId}
-                    onPress={() => selectTag(tag)}
-                />
-            </View>
+            <PickerRow
+                title={tag.name}
+                description={t("tags.articleCount", { count: tag.articleCount })}
+                isSelected={selectedTagId === undefined ? undefined : tag.id === selectedTagId}
+                onPress={() => selectTag(tag)}
+            />
         );
     }
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { SwipeableRow } from "@/components/controls/SwipeableRow";
-import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { RowText } from "@/components/ui/RowText";
 import type { TagSummary } from "@/models/tag";
 
 type TagRowProps = { tag: TagSummary; onOpenMenu: (tag: TagSummary) => void; onHide: (tag: TagSummary) => void };
@@ -20,16 +19,9 @@ export function TagRow({ tag, onOpenMenu, onHide }: TagRowProps): ReactNode {
             aria-label={`${tag.name}, ${countText}`}
             action={{ label: t("common.hide"), icon: "eye-off-outline", tone: "warning", onPress: () => onHide(tag) }}
             onPress={() => onOpenMenu(tag)}
-            className="min-h-14 flex-row items-center gap-4 px-5 py-3"
+            className="mx-5 flex-row items-center gap-3 border-b border-border py-3"
         >
-            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-                <AppText variant="rowTitle" className="max-w-full">
-                    {tag.name}
-                </AppText>
-                <AppText variant="metadata" color="foreground-muted">
-                    {countText}
-                </AppText>
-            </View>
+            <RowText title={tag.name} description={countText} />
             <Icon name="ellipsis-horizontal" size={18} color="primary" />
         </SwipeableRow>
     );

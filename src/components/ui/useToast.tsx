@@ -1,5 +1,6 @@
 import { createToastHook } from "@gluestack-ui/toast";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { Toast, type ToastProps } from "@/components/ui/Toast";
@@ -21,15 +22,20 @@ function ToastPresence({ children }: { children: ReactNode }): ReactNode {
 
 const useToastQueue = createToastHook(ToastContainer, ToastPresence);
 
+type Mutation = Promise<{ error?: DisplayableError }>;
+
 type ToastActions = {
     showToast: (props: ToastProps) => void;
     showErrorToast: (error: DisplayableError) => void;
     /** Awaits a store mutation, shows its error if it has one, and returns whether it succeeded. */
-    reportFailure: (mutation: Promise<{ error?: DisplayableError }>) => Promise<boolean>;
+    reportFailure: (mutation: Mutation) => Promise<boolean>;
+    /** Like `reportFailure`, but also shows `successMessage`, with Undo when `undoMutation` is given. */
+    reportResult: (mutation: Mutation, successMessage: string, undoMutation?: () => Mutation) => Promise<boolean>;
 };
 
 /** Shows one toast at a time and announces it to the screen reader. An open sheet covers toasts. */
 export function useToast(): ToastActions {
+    const { t } = useTranslation();
     const toastQueue = useToastQueue();
     const getErrorMessage = useErrorMessage();
 
@@ -53,7 +59,7 @@ export function useToast(): ToastActions {
         showToast({ message: getErrorMessage(error), isError: true });
     }
 
-    async function reportFailure(mutation: Promise<{ error?: DisplayableError }>): Promise<boolean> {
+    async function reportFailure(mutation: Mutation): Promise<boolean> {
         const { error } = await mutation;
         if (error) {
             showErrorToast(error);
@@ -61,5 +67,18 @@ export function useToast(): ToastActions {
         return !error;
     }
 
-    return { showToast, showErrorToast, reportFailure };
+    async function reportResult(
+        mutation: Mutation,
+        successMessage: string,
+        undoMutation?: () => Mutation,
+    ): Promise<boolean> {
+        const hasSucceeded = await reportFailure(mutation);
+        if (hasSucceeded) {
+            const action = undoMutation && { label: t("common.undo"), onPress: () => reportFailure(undoMutation()) };
+            showToast({ message: successMessage, action });
+        }
+        return hasSucceeded;
+    }
+
+    return { showToast, showErrorToast, reportFailure, reportResult };
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { ArticleGoneState } from "@/components/article/ArticleGoneState";
 import { ArticlePage } from "@/components/article/ArticlePage";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ArticleSkeleton } from "@/components/skeletons/ArticleSkeleton";
+import { DeletedState } from "@/components/ui/DeletedState";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import type { RootScreenProps } from "@/models/navigation";
 import { useGetArticleDetailQuery } from "@/store/articleApi";
@@ -23,5 +23,5 @@ export function ArticleScreen({ route }: RootScreenProps<"Article">): ReactNode 
             </StackScreen>
         );
     }
-    return <StackScreen>{article === null ? <ArticleGoneState /> : <ArticleSkeleton />}</StackScreen>;
+    return <StackScreen>{article === null ? <DeletedState namespace="article" /> : <ArticleSkeleton />}</StackScreen>;
 }

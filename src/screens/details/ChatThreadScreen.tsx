@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { Conversation } from "@/components/chat/Conversation";
 import { ThreadSheets, useThreadSheets } from "@/components/chat/ThreadSheets";
-import { Button } from "@/components/controls/Button";
 import { StackScreen } from "@/components/layout/StackScreen";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { DeletedState } from "@/components/ui/DeletedState";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { RootScreenProps } from "@/models/navigation";
@@ -25,11 +24,7 @@ export function ChatThreadScreen({ route, navigation }: RootScreenProps<"ChatThr
             return <LoadErrorState onRetry={refetch} />;
         }
         if (thread === null) {
-            return (
-                <EmptyState title={t("chat.missing.title")} message={t("chat.missing.message")}>
-                    <Button variant="secondary" label={t("chat.missing.action")} onPress={goBack} />
-                </EmptyState>
-            );
+            return <DeletedState namespace="chat" />;
         }
         return (
             <Conversation

@@ -5,14 +5,13 @@ import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
-/** Replaces an article that was deleted, or merged into a duplicate, while its screen was open. */
-export function ArticleGoneState(): ReactNode {
+/** Replaces the content of a screen whose record no longer exists. */
+export function DeletedState({ namespace }: { namespace: "article" | "concept" | "chat" }): ReactNode {
     const { t } = useTranslation();
     const { goBack } = useAppNavigation();
-
     return (
-        <EmptyState title={t("article.gone.title")} message={t("article.gone.message")}>
-            <Button variant="secondary" label={t("article.gone.goBack")} onPress={goBack} />
+        <EmptyState title={t(`${namespace}.gone.title`)} message={t(`${namespace}.gone.message`)}>
+            <Button variant="secondary" label={t("common.goBack")} onPress={goBack} />
         </EmptyState>
     );
 }

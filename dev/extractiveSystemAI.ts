@@ -29,6 +29,8 @@ type ExtractiveSystemAIOptions = {
     getAvailability?: () => AIAvailability;
     /** Duration of each model call, which makes the progress of an article visible. */
     latencyMs?: number;
+    /** Runs at the start of each model call, and can delay or reject it. */
+    onModelCall?: () => Promise<void>;
 };
 
 /**
@@ -38,12 +40,14 @@ type ExtractiveSystemAIOptions = {
 export function createExtractiveSystemAI({
     getAvailability = () => "available",
     latencyMs = 0,
+    onModelCall,
 }: ExtractiveSystemAIOptions = {}): SystemAI {
     function createModelTask<Request, Result>(
         computeResult: (request: Request) => Result,
         delayMs = latencyMs,
     ): (request: Request, signal: AbortSignal) => Promise<Result> {
         return async (request, signal) => {
+            await onModelCall?.();
             if (delayMs > 0) {
                 await waitForDelay(delayMs);
             }

@@ -11,7 +11,10 @@ type DevApp = { session: DevSession; Frame: ComponentType<{ session: DevSession;
 
 async function startDevApp(): Promise<DevApp> {
     if (Platform.OS === "web") {
-        return { session: await startDevSession(await createBrowserHost()), Frame: BrowserFrame };
+        const session = await startDevSession(await createBrowserHost());
+        // For the browser console and `npm run screenshots`, whose window has no room for the controls.
+        Object.assign(globalThis, { devSession: session });
+        return { session, Frame: BrowserFrame };
     }
     // These modules require native code when they are evaluated.
     const { createDeviceHost } = await import("@dev/device/createDeviceHost");

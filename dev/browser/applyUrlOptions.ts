@@ -5,11 +5,13 @@ const DEFAULT_OPTIONS: DevOptions = {
     isScenarioLoaded: false,
     aiAvailability: "available",
     deviceLanguage: "en-US",
+    modelState: "normal",
+    databaseState: "normal",
     networkState: "online",
     syncState: "signedIn",
 };
 
-const PARAMETER_NAMES = ["scenario", "aiAvailability", "deviceLanguage", "networkState", "syncState"];
+const PARAMETER_NAMES = Object.keys(DEFAULT_OPTIONS).filter((name) => name !== "isScenarioLoaded");
 
 /**
  * Applies the option parameters of `pageUrl` to `storedValues`. A named scenario discards the stored values.

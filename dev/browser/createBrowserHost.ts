@@ -7,6 +7,7 @@ import { fetchThroughRelay } from "@dev/browser/fetchThroughRelay";
 import { loadBrowserFonts } from "@dev/browser/loadBrowserFonts";
 import { openWasmSqliteDriver } from "@dev/browser/openWasmSqliteDriver";
 import { readPdfPageTexts } from "@dev/browser/readPdfPageTexts";
+import { suppressClickAfterDrag } from "@dev/browser/suppressClickAfterDrag";
 import { createExtractiveSystemAI } from "@dev/extractiveSystemAI";
 import type { DevHost } from "@dev/session/devHost";
 import { createMemoryShareInbox } from "@dev/standIns/createMemoryShareInbox";
@@ -22,6 +23,7 @@ export async function createBrowserHost(): Promise<DevHost> {
     );
     saveOptions(options);
     history.replaceState(history.state, "", remainingUrl);
+    suppressClickAfterDrag();
 
     const [sqlite] = await Promise.all([sqlite3InitModule(), loadBrowserFonts()]);
     const databaseStore = createStore("tidefolio-database", "snapshots");

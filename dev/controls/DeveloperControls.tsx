@@ -4,7 +4,7 @@ import { ScrollView, Text, View } from "react-native";
 import { AI_AVAILABILITIES } from "@/models/systemAI";
 import { PanelButton } from "@dev/controls/PanelButton";
 import { usePanelColors } from "@dev/controls/usePanelColors";
-import { DEVICE_VALUE, NETWORK_STATES, SCENARIOS, SYNC_STATES } from "@dev/session/devOptions";
+import { DEVICE_VALUE, FAULT_STATES, NETWORK_STATES, SCENARIOS, SYNC_STATES } from "@dev/session/devOptions";
 import type { DevSession } from "@dev/session/startDevSession";
 
 /** One tag for each supported language, and one for an unsupported language. */
@@ -16,6 +16,8 @@ const OPTION_GROUPS = [
     { name: "deviceLanguage", label: "Device language", values: LANGUAGE_TAGS, hasDeviceValue: true },
     { name: "networkState", label: "Network", values: NETWORK_STATES, hasDeviceValue: false },
     { name: "syncState", label: "Sync store", values: SYNC_STATES, hasDeviceValue: true },
+    { name: "modelState", label: "Model calls", values: FAULT_STATES, hasDeviceValue: false },
+    { name: "databaseState", label: "Database", values: FAULT_STATES, hasDeviceValue: false },
 ] as const;
 
 type DeveloperControlsProps = { session: DevSession; offersDeviceValues: boolean; children?: ReactNode };

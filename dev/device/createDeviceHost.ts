@@ -14,6 +14,8 @@ const DEFAULT_OPTIONS: DevOptions = {
     isScenarioLoaded: false,
     aiAvailability: DEVICE_VALUE,
     deviceLanguage: DEVICE_VALUE,
+    modelState: "normal",
+    databaseState: "normal",
     networkState: "online",
     syncState: DEVICE_VALUE,
 };

@@ -13,7 +13,7 @@ import type {
 import { parseBlocks } from "@/utils/text/parseBlocks";
 import { applyCorrections } from "@dev/extractiveAI/applyCorrections";
 import { summarizeConcept } from "@dev/extractiveAI/excerptTasks";
-import { SAMPLE_CHAT } from "@dev/scenarios/sample/sampleChat";
+import { SAMPLE_CHATS } from "@dev/scenarios/sample/sampleChats";
 import { joinBlocks, SAMPLE_CONCEPTS, SAMPLE_TEXTS } from "@dev/scenarios/sample/sampleContent";
 
 // Each function returns undefined for a request that is not about the sample library.
@@ -96,13 +96,14 @@ export function findPreparedConceptSummary(request: ConceptSummaryRequest): Conc
     };
 }
 
-/** Answers the question of the sample thread, when retrieval found the articles that the answer cites. */
+/** Answers the question of a sample thread, when retrieval found the articles that the answer cites. */
 export function findPreparedAnswer({ question, excerpts }: AnswerRequest): AnswerSegment[] | undefined {
-    if (question !== SAMPLE_CHAT.question) {
+    const chat = SAMPLE_CHATS.find((candidate) => candidate.question === question);
+    if (!chat) {
         return undefined;
     }
     const sourceIds = excerpts.map(({ text }) => findTextContaining(text)?.articleId);
-    const segments = SAMPLE_CHAT.segments.map(({ text, articleId }) => ({
+    const segments = chat.segments.map(({ text, articleId }) => ({
         text,
         general: articleId === null,
         excerptIndexes: articleId === null ? [] : [sourceIds.indexOf(articleId)],

@@ -25,7 +25,8 @@ body {
     color: light-dark(#474f5e, #c2bfb6);
 }
 
-/* A phone has no focus ring in a text field, and its scroll bars take no width. */
+/* A phone has no focus ring in a text field or around a sheet, and its scroll bars take no width. */
+[tabindex="-1"]:focus,
 input:focus,
 textarea:focus {
     outline: none;
@@ -85,6 +86,7 @@ div:has(> input[role="switch"]) > div:nth-child(1) {
 }
 
 div:has(> input[role="switch"]) > div:nth-child(2) {
+    top: 2px;
     left: 2px;
     width: 27px !important;
     height: 27px !important;

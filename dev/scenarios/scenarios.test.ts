@@ -49,11 +49,14 @@ describe("the sample library", () => {
         expect(await selectRecords(database, "article", "WHERE translatedText LIKE '%[Untranslated]%'")).toEqual([]);
     });
 
-    test("has an answer with two citations and general knowledge", async () => {
-        const [answer] = await selectRecords(database, "chatMessage", "WHERE role = 'assistant'");
+    test("answers each chat with its prepared citations", async () => {
+        const answers = await selectRecords(database, "chatMessage", "WHERE role = 'assistant' ORDER BY createdAt");
 
-        expect(answer.citations).toMatchObject([{ articleId: "planned-forgetting" }, { articleId: "naps" }]);
-        expect(answer.segments.map(({ general }) => general)).toEqual([false, false, true]);
+        expect(answers.map(({ citations }) => citations.map(({ articleId }) => articleId))).toEqual([
+            ["starter"],
+            ["radiator-test", "walk-home"],
+            ["planned-forgetting", "naps"],
+        ]);
     });
 
     test.each(LANGUAGES)("publishes every prepared concept page on a device set to %s", async (language) => {

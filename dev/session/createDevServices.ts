@@ -1,5 +1,7 @@
+import { ModelError } from "@/models/errors";
 import type { Services } from "@/models/services";
 import type { ShareInbox } from "@/models/shareInbox";
+import type { SqliteDriver } from "@/models/sqliteDriver";
 import type { SyncStore } from "@/models/syncStore";
 import type { SystemAI } from "@/models/systemAI";
 import { createObservableValue, type ObservableValue } from "@/utils/async/createObservableValue";
@@ -8,6 +10,7 @@ import { createFakeSyncStore } from "@dev/fakeSyncStore";
 import { withSamplePages } from "@dev/scenarios/sample/withSamplePages";
 import { DEVICE_VALUE, type DevOptions } from "@dev/session/devOptions";
 import { SAMPLE_SHARES } from "@dev/session/sampleShares";
+import { simulateFault } from "@dev/session/simulateFault";
 
 const MODEL_LATENCY_MS = 250;
 const SYNC_LATENCY_MS = 150;
@@ -22,6 +25,7 @@ export function createDevServices(
     const { aiAvailability, syncState } = options.getValue();
     return {
         ...hostServices,
+        openSqliteDriver: async () => withSimulatedFaults(await hostServices.openSqliteDriver(), options),
         systemAI: aiAvailability === DEVICE_VALUE ? hostServices.systemAI : createSimulatedSystemAI(options),
         syncStore: syncState === DEVICE_VALUE ? hostServices.syncStore : createSimulatedSyncStore(options),
         fetch: withSamplePages(hostServices.fetch),
@@ -35,9 +39,20 @@ export function createDevServices(
     };
 }
 
+function withSimulatedFaults(driver: SqliteDriver, options: ObservableValue<DevOptions>): SqliteDriver {
+    return {
+        ...driver,
+        async executeStatement(sql, parameters) {
+            await simulateFault(options, "databaseState", (message) => new Error(message));
+            return driver.executeStatement(sql, parameters);
+        },
+    };
+}
+
 function createSimulatedSystemAI(options: ObservableValue<DevOptions>): SystemAI {
     return createExtractiveSystemAI({
         latencyMs: MODEL_LATENCY_MS,
+        onModelCall: () => simulateFault(options, "modelState", (message) => new ModelError("invalidOutput", message)),
         getAvailability() {
             const { aiAvailability } = options.getValue();
             return aiAvailability === DEVICE_VALUE ? "unknown" : aiAvailability;

@@ -6,6 +6,7 @@ import { AI_AVAILABILITIES } from "@/models/systemAI";
 export const DEVICE_VALUE = "device";
 
 export const SCENARIOS = ["sample", "empty", "large"] as const;
+export const FAULT_STATES = ["normal", "stalled", "failing"] as const;
 export const NETWORK_STATES = ["online", "offline"] as const;
 export const SYNC_STATES = ["signedIn", "signedOut", "slow", "quotaExceeded"] as const;
 
@@ -15,6 +16,8 @@ const devOptionsSchema = z.object({
     isScenarioLoaded: z.boolean(),
     aiAvailability: z.enum([...AI_AVAILABILITIES, DEVICE_VALUE]),
     deviceLanguage: z.union([z.literal(DEVICE_VALUE), z.string().regex(/^[a-z]{2,3}(-[a-z\d]{2,8})*$/i)]),
+    modelState: z.enum(FAULT_STATES),
+    databaseState: z.enum(FAULT_STATES),
     networkState: z.enum(NETWORK_STATES),
     syncState: z.enum([...SYNC_STATES, DEVICE_VALUE]),
 });

@@ -21,7 +21,11 @@ export async function startDevSession(host: DevHost): Promise<DevSession> {
 
     if (!host.initialOptions.isScenarioLoaded) {
         await host.eraseLibrary();
-        await loadScenario(host.initialOptions.scenario, services);
+        // The host's own driver ignores databaseState.
+        await loadScenario(host.initialOptions.scenario, {
+            ...services,
+            openSqliteDriver: host.services.openSqliteDriver,
+        });
         host.saveOptions(options.getValue());
     }
 

@@ -7,7 +7,7 @@ import { getDefaultLanguage } from "@/domain/language/getDefaultLanguage";
 import { initializeApp } from "@/initializeApp";
 import type { Services } from "@/models/services";
 import { SAMPLE_ARTICLES } from "@dev/scenarios/sample/sampleArticles";
-import { SAMPLE_CHAT } from "@dev/scenarios/sample/sampleChat";
+import { SAMPLE_CHATS, type SampleChat } from "@dev/scenarios/sample/sampleChats";
 import { findSampleText, joinBlocks } from "@dev/scenarios/sample/sampleContent";
 import type { SampleArticle } from "@dev/scenarios/sample/sampleTypes";
 
@@ -39,15 +39,18 @@ export async function loadSampleLibrary(services: Services): Promise<void> {
         await runtime.worker.waitUntilIdle();
     }
     await changeGenerationLanguage(runtime.database, "en");
-    await askSampleQuestion(runtime);
+    for (const chat of SAMPLE_CHATS) {
+        clockOffsetMs = chat.ageDays * MS_PER_DAY;
+        await askSampleQuestion(runtime, chat);
+    }
     await changeGenerationLanguage(runtime.database, deviceLang);
     await runtime.stopApp();
 }
 
-async function askSampleQuestion({ database, chatRunner }: AppRuntime): Promise<void> {
-    const threadId = await chatRunner.askQuestion(null, SAMPLE_CHAT.question);
+async function askSampleQuestion({ database, chatRunner }: AppRuntime, chat: SampleChat): Promise<void> {
+    const threadId = await chatRunner.askQuestion(null, chat.question);
     await chatRunner.waitUntilIdle();
-    await renameThread(database, threadId, SAMPLE_CHAT.title);
+    await renameThread(database, threadId, chat.title);
 }
 
 async function saveSampleArticle({ database }: AppRuntime, article: SampleArticle): Promise<void> {

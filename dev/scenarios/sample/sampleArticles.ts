@@ -1,7 +1,7 @@
 import type { SampleArticle } from "@dev/scenarios/sample/sampleTypes";
 
 /** The library's one failed link. Its page answers HTTP 401. */
-export const SIGN_IN_PAGE_URL = "https://gridweekly.example/members/storage-outlook";
+export const SIGN_IN_PAGE_URL = "https://gridweekly.example/storage";
 
 function createWebArticle(
     id: string,

@@ -52,7 +52,7 @@ export const CITY_CONTENT: SampleContent = {
         },
         {
             articleId: "district-heating",
-            title: "District heating: a briefing for councillors",
+            title: "District heating: a briefing for the town council",
             blocks: [
                 "## How it works",
                 {

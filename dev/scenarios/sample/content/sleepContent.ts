@@ -108,7 +108,10 @@ export const SLEEP_CONTENT: SampleContent = {
             summary:
                 "Deep sleep is the stage of slow brain waves, and the hardest to wake from. It does much of the work of memory consolidation, and a steady circadian rhythm protects it.",
             keyPoints: [
-                { text: "It is when the brain replays and stores the day.", articleIds: ["sleep-and-memory"] },
+                {
+                    text: "The brain uses it to replay the day and store what is worth keeping.",
+                    articleIds: ["sleep-and-memory"],
+                },
                 {
                     text: "It comes early: in the first half of the night, or half an hour into a nap.",
                     articleIds: ["morning-light", "naps"],

@@ -1,12 +1,7 @@
 // Hermes has no Intl.Locale, Intl.PluralRules or Intl.DisplayNames. Each polyfill depends on the ones before it.
 import "@formatjs/intl-locale/polyfill.js";
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/de.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
-import "@formatjs/intl-pluralrules/locale-data/es.js";
-import "@formatjs/intl-pluralrules/locale-data/ja.js";
-import "@formatjs/intl-pluralrules/locale-data/ko.js";
-import "@formatjs/intl-pluralrules/locale-data/zh.js";
+// FormatJS's PluralRules does not match "zh-Hant" to its Chinese data, and applies another language's rules.
+import "intl-pluralrules";
 import "@formatjs/intl-displaynames/polyfill-force.js";
 import "@formatjs/intl-displaynames/locale-data/de.js";
 import "@formatjs/intl-displaynames/locale-data/en.js";

@@ -1,10 +1,11 @@
 import { Platform, type TextStyle } from "react-native";
 
-const LATIN_SERIF_FAMILIES = {
-    regular: "Newsreader-Regular",
-    medium: "Newsreader-Medium",
-    italic: "Newsreader-Italic",
-};
+const LATIN_SERIF_STYLES = {
+    regular: { fontFamily: "Newsreader-Regular" },
+    medium: { fontFamily: "Newsreader-Medium" },
+    // Without `fontStyle`, iOS selects the family's upright face. With it, Android falls back to the system font.
+    italic: { fontFamily: "Newsreader-Italic", fontStyle: Platform.OS === "ios" ? "italic" : "normal" },
+} satisfies Record<string, TextStyle>;
 
 const CJK_SERIF_FAMILIES = {
     ja: "NotoSerifJP-Medium",
@@ -17,7 +18,7 @@ export type CjkLanguage = keyof typeof CJK_SERIF_FAMILIES;
 
 type VariantDefinition = {
     style: TextStyle;
-    serif?: keyof typeof LATIN_SERIF_FAMILIES;
+    serif?: keyof typeof LATIN_SERIF_STYLES;
     cjkStyle?: TextStyle;
     /** Limit of Dynamic Type scaling, for text that is already large. */
     maxScale?: number;
@@ -66,7 +67,7 @@ export function getTextStyle(variant: TextVariant, cjkLanguage: CjkLanguage | nu
     }
     return cjkLanguage
         ? { ...style, ...cjkStyle, fontFamily: CJK_SERIF_FAMILIES[cjkLanguage] }
-        : { ...style, fontFamily: LATIN_SERIF_FAMILIES[serif] };
+        : { ...style, ...LATIN_SERIF_STYLES[serif] };
 }
 
 /** Returns the limit of Dynamic Type scaling for `variant`, or undefined when it scales freely. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, type TextProps } from "react-native";
+import { PixelRatio, Text, type TextProps, type TextStyle } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
 import type { ColorToken } from "@/styles/colors";
@@ -22,21 +22,28 @@ export function AppText({
     color = "foreground",
     lang,
     plainText,
+    maxFontSizeMultiplier = getMaxFontScale(variant),
     style,
     ...props
 }: AppTextProps): ReactNode {
     const { colors } = useTheme();
     const { i18n } = useTranslation();
     const text = plainText ?? (typeof props.children === "string" ? props.children : "");
-    const cjkLanguage = selectCjkLanguage(text, lang, i18n.language);
+    const textStyle = getTextStyle(variant, selectCjkLanguage(text, lang, i18n.language));
+    const fittingStyle = props.adjustsFontSizeToFit && getFittingStyle(textStyle, maxFontSizeMultiplier ?? Infinity);
 
     return (
         <Text
             accessibilityLanguage={lang ?? undefined}
-            maxFontSizeMultiplier={getMaxFontScale(variant)}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             lineBreakStrategyIOS="hangul-word"
-            style={[getTextStyle(variant, cjkLanguage), { color: colors[color] }, style]}
+            style={[textStyle, fittingStyle, { color: colors[color] }, style]}
             {...props}
         />
     );
+}
+
+/** iOS shrinks fitted text to 4 points when rounding leaves its frame lower than its line (react-native#52642). */
+function getFittingStyle({ lineHeight = 0 }: TextStyle, maxFontScale: number): TextStyle {
+    return { minHeight: lineHeight * Math.min(PixelRatio.getFontScale(), maxFontScale) + 1 };
 }

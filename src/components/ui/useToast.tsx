@@ -1,20 +1,14 @@
 import { createToastHook } from "@gluestack-ui/toast";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { Toast, type ToastProps } from "@/components/ui/Toast";
+import { ToastContainer } from "@/components/ui/ToastContainer";
 import { useErrorMessage, type DisplayableError } from "@/hooks/useErrorMessage";
 
 const SHORT_DURATION_MS = 2200;
 const LONG_DURATION_MS = 6000;
-
-const styles = StyleSheet.create({ container: { paddingBottom: 144, pointerEvents: "box-none" } });
-
-/** Lifts a toast above the tab bar and the add button, which stay tappable through the padding. */
-function ToastContainer({ children }: { children: ReactNode }): ReactNode {
-    return <View style={styles.container}>{children}</View>;
-}
 
 function ToastPresence({ children }: { children: ReactNode }): ReactNode {
     return children;

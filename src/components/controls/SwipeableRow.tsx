@@ -7,6 +7,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { TONE_BACKGROUND_CLASSES, type Tone } from "@/styles/tones";
 
+/** Leaves the left edge of the screen to the system's back gesture. */
+const SWIPE_HIT_SLOP = { left: -44 };
+
 type SwipeableRowProps = PressableProps & {
     /** Identifies the displayed item. A recycled row closes when it changes. */
     itemId: string;
@@ -44,7 +47,12 @@ export function SwipeableRow({ itemId, action, ...props }: SwipeableRowProps): R
     }
 
     return (
-        <ReanimatedSwipeable ref={swipeableRef} overshootRight={false} renderRightActions={renderAction}>
+        <ReanimatedSwipeable
+            ref={swipeableRef}
+            hitSlop={SWIPE_HIT_SLOP}
+            overshootRight={false}
+            renderRightActions={renderAction}
+        >
             <View className="bg-background">
                 <Touchable
                     accessibilityActions={[{ name: action.label, label: action.label }]}

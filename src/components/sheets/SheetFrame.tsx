@@ -71,6 +71,8 @@ export function SheetFrame({ isOpen, title, isTall, onRequestClose, children }: 
                         style={[{ marginTop: insets.top + 12, flexShrink: 1, flexGrow: isTall ? 1 : 0 }, panelStyle]}
                     >
                         <View
+                            // VoiceOver sends the escape gesture only to native ancestors of the focused element.
+                            collapsable={false}
                             onAccessibilityEscape={onRequestClose}
                             className="shrink grow rounded-t-sheet border-t border-border bg-background"
                             style={{ paddingBottom: insets.bottom }}

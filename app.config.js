@@ -102,6 +102,8 @@ module.exports = {
                 androidMultiIntentFilters: SHARED_FILE_MIME_TYPES,
             },
         ],
+        "./plugins/withoutShareRedelivery",
+        "./plugins/withEphemeralFetchSession",
         "./plugins/withShareExtensionResources",
         "@bacons/apple-targets",
     ],

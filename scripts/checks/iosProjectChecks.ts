@@ -25,6 +25,7 @@ export const IOS_PROJECT_CHECKS = [
     checkUsageDescriptions,
     checkBackgroundModes,
     checkLaunchRequirements,
+    checkFetchSession,
     checkLocalModules,
 ];
 
@@ -115,6 +116,10 @@ function checkLaunchRequirements(): void {
         readdirSync("assets/fonts").filter((fileName) => fileName.endsWith(".ttf")),
     );
     assertFileExists("ios/Tidefolio/PrivacyInfo.xcprivacy");
+}
+
+function checkFetchSession(): void {
+    assert.match(readFileSync("ios/Tidefolio/AppDelegate.swift", "utf8"), /URLSessionConfiguration\.ephemeral/);
 }
 
 function checkLocalModules(): void {

@@ -1,7 +1,9 @@
 import { render, screen } from "@testing-library/react-native";
 
 import { AppRoot } from "@/AppRoot";
+import * as domainModule from "@/utils/url/getDomain";
 import { createTestServices } from "@test/createTestServices";
+import { insertTestArticle } from "@test/factories";
 import { pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
 
@@ -32,4 +34,34 @@ test("opens the app when a retry on the recovery screen succeeds", async () => {
     await startTestApp(services);
 
     expect(await screen.findByLabelText("Settings")).toBeOnTheScreen();
+});
+
+describe("after a rendering error", () => {
+    afterEach(() => jest.mocked(domainModule.getDomain).mockRestore());
+
+    async function renderLibraryThatThrows(): Promise<void> {
+        const { services, database } = await startTestApp();
+        await insertTestArticle(database, { kind: "url", title: "How tides work", sourceUrl: "https://example.com/" });
+        jest.spyOn(console, "error").mockImplementationOnce(() => undefined);
+        jest.spyOn(domainModule, "getDomain").mockImplementation(() => {
+            throw new Error("getDomain failed");
+        });
+        await renderApp(services);
+    }
+
+    test("shows the recovery screen", async () => {
+        await renderLibraryThatThrows();
+
+        expect(await screen.findByText("Something went wrong")).toBeOnTheScreen();
+    });
+
+    test("returns to the Library on a retry", async () => {
+        await renderLibraryThatThrows();
+        await screen.findByText("Something went wrong");
+        jest.mocked(domainModule.getDomain).mockReturnValue("example.com");
+
+        await pressControl("Retry");
+
+        expect(await screen.findByText("How tides work")).toBeOnTheScreen();
+    });
 });

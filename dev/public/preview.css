@@ -41,6 +41,11 @@ textarea:focus {
     color: var(--placeholderTextColor) !important;
 }
 
+/* Only the list itself keeps its position on a phone, so the browser's scroll anchoring must not help it. */
+* {
+    overflow-anchor: none;
+}
+
 /* A native multiline text input grows with its content. */
 textarea {
     field-sizing: content;

@@ -38,6 +38,13 @@ export function SheetFrame({ isOpen, title, isTall, onRequestClose, children }: 
         openProgress.set(isOpen ? withTiming(1, ENTRY_TIMING) : withTiming(0, EXIT_TIMING));
     }, [isOpen, openProgress]);
 
+    function handleBackdropPress(): void {
+        // The second tap of a double tap lands on the backdrop while the sheet is still opening.
+        if (openProgress.get() === 1) {
+            onRequestClose();
+        }
+    }
+
     const dragGesture = Gesture.Pan()
         .activeOffsetY(8)
         .onUpdate((event) => {
@@ -59,7 +66,7 @@ export function SheetFrame({ isOpen, title, isTall, onRequestClose, children }: 
         <GestureHandlerRootView style={[styles.fill, !isOpen && styles.inert]}>
             <ThemeScope className="flex-1">
                 <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-                    <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim" onPress={onRequestClose} />
+                    <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim" onPress={handleBackdropPress} />
                 </Animated.View>
                 <KeyboardAvoidingView
                     behavior="padding"

@@ -1,5 +1,5 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -15,9 +15,9 @@ type TagFilterRowProps = { selectedTagId: string | null; onSelectTag: (tagId: st
 /** The twelve most used tags, and a picker for the rest. A selected tag that is hidden, merged or emptied is cleared. */
 export function TagFilterRow({ selectedTagId, onSelectTag }: TagFilterRowProps): ReactNode {
     const { t } = useTranslation();
-    const scrollViewRef = useRef<ScrollView>(null);
     const pickerSheet = useSheet();
     const [pickedTagId, setPickedTagId] = useState<string | null>(null);
+    const [pickCount, setPickCount] = useState(0);
     const { data: mostUsedTags = [] } = useListTagsQuery({ limit: MAX_CHIP_COUNT + 1 });
     const { currentData: selectedTag } = useFindVisibleTagQuery(selectedTagId ?? skipToken);
 
@@ -29,8 +29,8 @@ export function TagFilterRow({ selectedTagId, onSelectTag }: TagFilterRowProps):
 
     function pickTag(tagId: string): void {
         setPickedTagId(tagId);
+        setPickCount(pickCount + 1);
         onSelectTag(tagId);
-        scrollViewRef.current?.scrollTo({ x: 0 });
     }
 
     if (mostUsedTags.length === 0) {
@@ -45,7 +45,8 @@ export function TagFilterRow({ selectedTagId, onSelectTag }: TagFilterRowProps):
     return (
         <View>
             <ScrollView
-                ref={scrollViewRef}
+                // A pick remounts the row at its start. Scrolling would be undone when the focus returns to "More".
+                key={pickCount}
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"

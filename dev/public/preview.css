@@ -36,14 +36,19 @@ textarea:focus {
     scrollbar-width: none;
 }
 
-/* Tailwind's base styles would override placeholderTextColor, which react-native-web passes in this property. */
-::placeholder {
+/* Tailwind's compiled base styles make an empty field light gray, which axe takes for the placeholder's color. */
+:placeholder-shown {
     color: var(--placeholderTextColor) !important;
 }
 
 /* Only the list itself keeps its position on a phone, so the browser's scroll anchoring must not help it. */
 * {
     overflow-anchor: none;
+}
+
+/* iOS truncates a long placeholder with an ellipsis. */
+input {
+    text-overflow: ellipsis;
 }
 
 /* A native multiline text input grows with its content. */

@@ -24,7 +24,7 @@ const baseURL = runningPreviewUrl || `http://localhost:${DEV_SERVER_PORT}`;
 
 export default defineConfig({
     testDir: "e2e/flows",
-    globalSetup: require.resolve("./e2e/support/buildBundle"),
+    globalSetup: require.resolve("./e2e/support/serveBundleSnapshot"),
     fullyParallel: true,
     workers: 2,
     forbidOnly: Boolean(process.env.CI),

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import { getButton, getHeading, getHighlight, getSheet } from "../support/locators";
 import { DESKTOP_VIEWPORT, test } from "../support/previewTest";
 import { getContentHeight, getViewportOffset, scrollToElement } from "../support/scrolling";
-import { openTab, saveArticle, selectDeveloperOption } from "../support/userActions";
+import { closeSheet, openTab, saveArticle, selectDeveloperOption } from "../support/userActions";
 
 test("returns to the same scroll position after Back", async ({ page, openPreview }) => {
     await openPreview("/knowledge");
@@ -61,6 +61,23 @@ test("opens one screen after a double tap on a link", async ({ page, openPreview
     await getButton(page, "Back").click();
 
     await expect(getHeading(page, "Spaced repetition")).toBeVisible();
+});
+
+test("shows the chip of a tag that was chosen in the picker", async ({ page, openPreview }) => {
+    await openPreview("/article/superblocks");
+    // The sample library has twelve tags, and the picker appears with the thirteenth.
+    await getButton(page, "Add a tag").click();
+    await getSheet(page).getByRole("textbox").fill("Travel");
+    await getButton(page, "Add “Travel”").click();
+    await getButton(page, "Remove Travel").waitFor();
+    await closeSheet(page);
+    await getButton(page, "Back").click();
+
+    await getButton(page, "More tags").click();
+    await getSheet(page).getByRole("radio", { name: "Energy" }).click();
+
+    await expect(getSheet(page)).toBeHidden();
+    await expect(page.getByRole("radio", { name: "Energy", checked: true })).toBeInViewport({ ratio: 1 });
 });
 
 test("keeps the tab bar tappable while a toast is shown", async ({ page, openPreview }) => {

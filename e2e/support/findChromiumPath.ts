@@ -5,15 +5,16 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "goog
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium executable on `PATH`. */
 export function findChromiumPath(): string {
-    const { CHROMIUM_PATH, PATH = "" } = process.env;
-    if (CHROMIUM_PATH) {
-        if (!existsSync(CHROMIUM_PATH)) {
-            throw new Error(`CHROMIUM_PATH must name an existing file, received "${CHROMIUM_PATH}"`);
+    const configuredPath = process.env.CHROMIUM_PATH;
+    if (configuredPath) {
+        if (!existsSync(configuredPath)) {
+            throw new Error(`CHROMIUM_PATH must name an existing file, received "${configuredPath}"`);
         }
-        return CHROMIUM_PATH;
+        return configuredPath;
     }
+    const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
     const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+        directories.map((directory) => path.join(directory, name)),
     ).find((candidatePath) => existsSync(candidatePath));
     if (!executablePath) {
         throw new Error(

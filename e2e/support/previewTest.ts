@@ -2,7 +2,9 @@ import { expect, test as baseTest, type Page } from "@playwright/test";
 
 import type { DevOptions } from "@dev/session/devOptions";
 
-import { startArticleServer, type ArticlePage } from "./startArticleServer";
+import { pinBundle } from "./pinBundle";
+import { renderArticlePage, type ArticlePage } from "./renderArticlePage";
+import { startLoopbackServer } from "./startLoopbackServer";
 
 /** The URL parameters of the preview. `scenario` defaults to "sample". */
 export type PreviewOptions = Partial<Omit<DevOptions, "isScenarioLoaded">>;
@@ -43,8 +45,7 @@ export const test = baseTest.extend<PreviewFixtures>({
                 errorMessages.push(`${message.text()} (${message.location().url})`);
             }
         });
-        // Metro's sockets stay unconnected, so that saving a source file does not reload a running test.
-        await page.routeWebSocket(/.*/, () => {});
+        await pinBundle(page);
 
         await provideFixture(page);
 
@@ -56,9 +57,10 @@ export const test = baseTest.extend<PreviewFixtures>({
             await waitForLaunch(page);
         });
     },
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     serveArticle: async ({}, provideFixture) => {
-        const server = await startArticleServer();
-        await provideFixture(server.serveArticle);
+        const server = await startLoopbackServer();
+        await provideFixture((article) => server.serveFile("text/html", renderArticlePage(article)));
         server.stopServer();
     },
 });

@@ -113,3 +113,8 @@ div:has(> input[role="switch"]:checked) > div:nth-child(2) {
     display: flex !important;
     visibility: hidden;
 }
+
+/* React Native Web ignores the inline "box-none" of the toast library's two wrappers, which would block the tab bar. */
+div:has(> [data-testid="toast-container"], > div > [data-testid="toast-container"]) {
+    pointer-events: none;
+}

@@ -12,7 +12,7 @@ export function ToastContainer({ children }: { children: ReactNode }): ReactNode
     const spacerStyle = useAnimatedStyle(() => ({ height: Math.max(MIN_BOTTOM_OFFSET, -keyboardOffset.get()) }));
 
     return (
-        <View style={styles.container}>
+        <View testID="toast-container" style={styles.container}>
             {children}
             <Animated.View style={spacerStyle} />
         </View>

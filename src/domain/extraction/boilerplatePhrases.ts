@@ -54,7 +54,7 @@ export const CREDIT_LINE = createPhrasePattern(
 /** A request to subscribe, follow or click, or a legal notice. It is boilerplate only at either end of the text. */
 export const CALL_TO_ACTION = createPhrasePattern([
     "\\b(?:subscribe (?:to|now|here|today)|sign up (?:for|to|here|now)|click(?:ing)? here|our newsletter|follow .{1,40} on (?:twitter|x|facebook|instagram)|follow (?:us|@\\w+))\\b",
-    "affiliate .{0,20}links?|may earn .{0,20}commission|all rights reserved|(?:requires|enable) javascript",
+    "affiliate .{0,20}links?|may earn .{0,20}commission|all rights reserved|already a (?:subscriber|member)\\?|(?:requires|enable) javascript",
     "abonnieren sie|jetzt abonnieren|unseren? newsletter|folgen? (?:sie )?uns|hier klicken|klicken sie hier|hier geht(?: es|['’]s) zu|alle rechte vorbehalten",
     "suscríb[ae](?:te|se)|síguenos|nuestr[ao] (?:newsletter|boletín)|clic aquí|todos los derechos reservados",
     "無断転載|会員登録|フォロー(?:して|する)|[扫掃](?:码|碼|描二)|关注我们|關注我們|不得[转轉][载載]|版[权權]所有|무단 ?전재|구독(?:하기|하세요)",

@@ -108,12 +108,6 @@ function getListMarker(item: Element, listDepth: number): string {
 }
 
 function createCodeBlock(element: Element): PageBlock | null {
-    // Syntax highlighters end a line with <br> or wrap it in <div>.
-    for (const line of element.querySelectorAll("br, div")) {
-        if (!line.textContent.endsWith("\n") && !line.querySelector("br, div")) {
-            line.after("\n");
-        }
-    }
     const text = element.textContent.replace(/^\s*\n/, "").trimEnd();
     return text === "" ? null : { kind: "code", prefix: "", text, linkDensity: 0 };
 }

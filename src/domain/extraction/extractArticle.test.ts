@@ -68,6 +68,35 @@ describe("structure", () => {
             '<p>It opened in 1966<sup><a href="#n">2</a></sup>.</p>',
             "It opened in 1966.",
         ],
+        ["a year before a footnote link", '<p>It rose in 1953<a href="#n">1</a>.</p>', "It rose in 1953."],
+        [
+            "a heading beside an edit link",
+            '<div><h2>History</h2><span>[<a href="/edit">edit</a>]</span></div>',
+            "## History",
+        ],
+        ["a heading whose class resembles a page header", '<h2 class="header-anchor">History</h2>', "## History"],
+        ["a heading whose anchor resembles boilerplate", '<h2><span id="Cookies">Cookies</span></h2>', "## Cookies"],
+        ["a heading without its permalink", '<h2>Usage<a href="#usage">¶</a></h2>', "## Usage"],
+        ["code with line break elements", "<pre>flood()<br>ebb()</pre>", "```\nflood()\nebb()\n```"],
+        [
+            "a comment outside a code element",
+            '<pre>ebb() <span class="hljs-comment">// now</span></pre>',
+            "```\nebb() // now\n```",
+        ],
+        [
+            "code without its line numbers",
+            "<table><tr><td><pre>1</pre></td><td><pre>ebb()</pre></td></tr></table>",
+            "```\nebb()\n```",
+        ],
+        ["code in a scrolling wrapper", '<div class="overflow-x-scroll"><pre>ebb()</pre></div>', "```\nebb()\n```"],
+        ["a warning", '<aside class="warning"><p>Never anchor here.</p></aside>', "> Never anchor here."],
+        ["a checklist", '<ul><li><label><input type="checkbox">2 eggs</label></li></ul>', "- 2 eggs"],
+        ["an illustrated step", '<ol><li><div><img src="a.jpg"><p>Let it cool.</p></div></li></ol>', "1. Let it cool."],
+        [
+            "a formula that is shown as an image",
+            '<p>It is <span style="display: none"><math alttext="{\\displaystyle r^3}"></math></span><img>.</p>',
+            "It is r^3.",
+        ],
         ["an exponent", "<p>It holds 10<sup>9</sup> tonnes.</p>", "It holds 10⁹ tonnes."],
     ])("preserves %s", (_description, html, expected) => {
         expect(extractBody(createArticle(html)).text).toBe(`${OPENING}\n\n${expected}\n\n${CLOSING}`);
@@ -194,16 +223,28 @@ describe("pages that are not articles", () => {
             ),
             "pageNotArticle",
         ],
+        [
+            "an empty page with a notice",
+            "<noscript><strong>This app does not work properly without scripts enabled.</strong></noscript>",
+            "pageNotArticle",
+        ],
+        ["an empty page with a footer", `<div id="root"></div><footer><p>${OPENING}</p></footer>`, "pageNotArticle"],
+        ["a loading message", "<p>Loading, please wait...</p>", "pageNotArticle"],
+        [
+            "an error that only a heading names",
+            "<main><h1>404</h1><p>Sorry, we seem to have lost this one. Start again.</p></main>",
+            "pageNotFound",
+        ],
         ["an empty page", "", "pageNotArticle"],
         ["undecodable text", `<p>${"\uFFFD\uFFFDa ".repeat(80)}</p>`, "pageUndecodable"],
     ])("refuses %s", (_description, body, code) => {
         expect(() => extractBody(body)).toThrow(matchErrorCode(code));
     });
 
-    test("refuses a bot check by its title", () => {
+    test.each(["Just a moment...", "Making sure you're not a bot!"])("refuses a bot check titled %j", (title) => {
         const body = "<p>This will only take a few seconds.</p>";
 
-        expect(() => extractBody(body, "<title>Just a moment...</title>")).toThrow(matchErrorCode("pageBlocked"));
+        expect(() => extractBody(body, `<title>${title}</title>`)).toThrow(matchErrorCode("pageBlocked"));
     });
 
     test.each([
@@ -215,11 +256,26 @@ describe("pages that are not articles", () => {
         ],
         ["Cheesecake", "For the base, we use crushed cookies and melted butter."],
         ["CAPTCHA turns 25", "The test was built to tell a human from a robot, and now robots solve it faster."],
+        ["Error: ENOSPC in Jest", "The watcher has run out of handles, so raise the limit."],
         ["Error handling in Go", "A function returns an error as its last value, and the caller checks it."],
         ["Anmeldung ohne Passwort", "Passkeys ersetzen das Passwort durch einen Schlüssel auf dem Gerät."],
         ["404 Not Found is thirty", "The status code 404 means that a server has no page at an address."],
     ])("accepts the short article %j", (title, text) => {
         expect(extractBody(`<article><p>${text}</p></article>`, `<title>${title}</title>`)).toEqual({ title, text });
+    });
+
+    test("accepts an article that repeats the wording of a cookie prompt", () => {
+        const body = `<article><h1>The cookie banner</h1><p>We use cookies, says nearly every site.</p>
+            <p>The cookie dates from 1994.</p><p>Privacy law later required consent.</p></article>`;
+
+        expect(extractBody(body, "").text).toContain("The cookie dates from 1994.");
+    });
+
+    test("accepts a news brief of one sentence under a cookie dialog", () => {
+        const body = `<article><h1>Port closed</h1><p>The port closed on Monday because of a storm.</p></article>
+            <dialog><p>We use cookies to improve your experience and to personalize advertising.</p></dialog>`;
+
+        expect(extractBody(body, "").text).toBe("The port closed on Monday because of a storm.");
     });
 
     test("accepts a teaser that ends with a sign-in prompt", () => {

@@ -7,6 +7,7 @@ import { findRefusalCode } from "@/domain/extraction/findRefusalCode";
 import { findTitle } from "@/domain/extraction/findTitle";
 import { formatBlocks } from "@/domain/extraction/formatBlocks";
 import { mergeSplitContainers } from "@/domain/extraction/mergeSplitContainers";
+import { normalizeStructure } from "@/domain/extraction/normalizeStructure";
 import { getTotalWidth, isProse, type PageBlock } from "@/domain/extraction/pageBlock";
 import { parseHtml } from "@/domain/extraction/parseHtml";
 import { removeBoilerplate } from "@/domain/extraction/removeBoilerplate";
@@ -17,6 +18,9 @@ import { ProcessingError } from "@/models/errors";
 const READABILITY_RETRY_LENGTH = 140;
 /** Readability has missed the article when it returns less than this fraction of the main container. */
 const MIN_MAIN_CONTAINER_FRACTION = 0.3;
+/** Readability cannot yield, and blocks the thread for seconds on a larger page, which is a book or a long table. */
+const MAX_READABILITY_ELEMENT_COUNT = 20_000;
+const ARTICLE_MARKUP = "meta[property='og:type'][content=article], article h1";
 
 /**
  * Returns the title and the main text of a page, in the format that `parseBlocks` reads. The title can be empty.
@@ -25,8 +29,9 @@ const MIN_MAIN_CONTAINER_FRACTION = 0.3;
 export function extractArticle({ html, url }: { html: string; url: string }): { title: string; text: string } {
     const page = parseHtml(html);
     const title = findTitle(page, url);
+    const hasArticleMarkup = page.querySelector(ARTICLE_MARKUP) !== null;
     const blocks = filterBlocks(selectArticleBlocks(page), title);
-    const refusalCode = findRefusalCode({ html, title, blocks });
+    const refusalCode = findRefusalCode({ html, title, blocks, hasArticleMarkup });
     if (refusalCode) {
         throw new ProcessingError(
             refusalCode,
@@ -37,9 +42,13 @@ export function extractArticle({ html, url }: { html: string; url: string }): { 
 }
 
 function selectArticleBlocks(page: Document): PageBlock[] {
+    normalizeStructure(page.body);
     const mainContainer = findMainContainer(page.body);
     removeBoilerplate(page.body, mainContainer);
     const mainBlocks = collectBlocks(mainContainer);
+    if (page.body.querySelectorAll("*").length > MAX_READABILITY_ELEMENT_COUNT) {
+        return mainBlocks;
+    }
     mergeSplitContainers(mainContainer);
     const blocks = runReadability(page);
     return hasMissedArticle(blocks, mainBlocks.filter(isProse)) ? mainBlocks : blocks;
@@ -47,14 +56,7 @@ function selectArticleBlocks(page: Document): PageBlock[] {
 
 function runReadability(page: Document): PageBlock[] {
     const options = { serializer: collectBlocks, keepClasses: true, charThreshold: READABILITY_RETRY_LENGTH };
-    try {
-        return new Readability(page, options).parse()?.content ?? [];
-    } catch (error) {
-        // linkedom passes all children of an element as call arguments, which overflows the stack at about 100,000.
-        throw error instanceof RangeError
-            ? new ProcessingError("pageTooLarge", "An element of page has too many children", { cause: error })
-            : error;
-    }
+    return new Readability(page, options).parse()?.content ?? [];
 }
 
 function hasMissedArticle(selectedBlocks: PageBlock[], mainProse: PageBlock[]): boolean {

@@ -7,6 +7,7 @@ const TEXT_TAGS = new Set("p span b strong i em u small mark code pre blockquote
 const PERIPHERAL_TAGS = new Set(["aside", "footer", "dialog", "figcaption", "noscript"]);
 const HIDDEN_STYLE = /display:\s*none/;
 const MIN_PROSE_WIDTH = 40;
+const MAX_NOTICE_WIDTH = 800;
 const PERIPHERAL_WEIGHT = 0.2;
 const ARTICLE_BODY_WEIGHT = 4;
 
@@ -38,7 +39,12 @@ export function findMainContainer(body: Element): Element {
     }
 
     scoreElement(body, 1);
-    return mainContainer;
+    return isSiteNotice(mainContainer) ? body : mainContainer;
+}
+
+/** On a page that a script renders, the only prose is a notice or the footer. A long fallback can be the article. */
+function isSiteNotice(element: Element): boolean {
+    return element.closest("noscript, footer") !== null && getProseWidth(element.textContent) <= MAX_NOTICE_WIDTH;
 }
 
 /** A list item is excluded, because the teasers in a list of other articles would add up to a long text. */

@@ -4,7 +4,13 @@ import { getTotalWidth, isProse, type PageBlock } from "@/domain/extraction/page
 import { parseHtml } from "@/domain/extraction/parseHtml";
 import type { ProcessingErrorCode } from "@/models/errors";
 
-type ExtractedPage = { html: string; title: string; blocks: PageBlock[] };
+type ExtractedPage = {
+    html: string;
+    title: string;
+    blocks: PageBlock[];
+    /** True when the page declares itself an article. A paywall or a consent page can do so too. */
+    hasArticleMarkup: boolean;
+};
 
 const QUOTATION = /"[^"]{0,200}"|[“„][^“”]{0,200}[“”]|[«»][^«»]{0,200}[«»]|‘[^‘’]{0,200}’|「[^」]{0,200}」/g;
 
@@ -15,22 +21,41 @@ const MAX_REMNANT_WIDTH = 100;
 const MIN_ARTICLE_WIDTH = 16;
 
 const MIN_VOCABULARY_FRACTION = 0.5;
+const MIN_ARTICLE_PARAGRAPH_COUNT = 3;
 const MIN_INDEX_HEADING_COUNT = 5;
 const MIN_INDEX_HEADING_FRACTION = 0.25;
 
-/** Returns the reason why `blocks`, the text that was extracted from `html`, are not an article, or null. */
-export function findRefusalCode({ html, title, blocks }: ExtractedPage): ProcessingErrorCode | null {
+/** Returns the reason why the text that was extracted from a page is not an article, or null. */
+export function findRefusalCode(page: ExtractedPage): ProcessingErrorCode | null {
+    const { html, blocks, hasArticleMarkup } = page;
     const width = getTotalWidth(blocks);
     const interstitial =
-        INTERSTITIALS.find((candidate) => width <= MAX_WIDTH_FOR_TITLE && candidate.title.test(title)) ??
-        INTERSTITIALS.find((candidate) => width <= MAX_WIDTH_FOR_MESSAGE && isInterstitialText(blocks, candidate));
+        INTERSTITIALS.find((candidate) => width <= MAX_WIDTH_FOR_TITLE && hasInterstitialTitle(page, candidate)) ??
+        INTERSTITIALS.find((candidate) => width <= MAX_WIDTH_FOR_MESSAGE && hasInterstitialMessage(page, candidate));
     if (interstitial) {
         return interstitial.errorCode;
     }
     if (width > MAX_REMNANT_WIDTH) {
         return isIndexPage(blocks) ? "pageNotArticle" : null;
     }
-    return findRemnantRefusalCode(html, width >= MIN_ARTICLE_WIDTH && blocks.some(isProse));
+    const hasSentence = width >= MIN_ARTICLE_WIDTH && blocks.some(isProse);
+    return hasSentence && hasArticleMarkup ? null : findRemnantRefusalCode(html, hasSentence);
+}
+
+/** An error page can keep the site's title, and name the error only in its first heading. */
+function hasInterstitialTitle({ title, blocks, hasArticleMarkup }: ExtractedPage, interstitial: Interstitial): boolean {
+    const heading = !hasArticleMarkup && blocks[0]?.kind === "heading" ? blocks[0].text : "";
+    return interstitial.title.test(title) || interstitial.title.test(heading);
+}
+
+function hasInterstitialMessage(page: ExtractedPage, interstitial: Interstitial): boolean {
+    const { title, blocks, hasArticleMarkup } = page;
+    if (!hasArticleMarkup) {
+        return interstitial.message.test(title.replace(QUOTATION, "")) || isInterstitialText(blocks, interstitial);
+    }
+    const isArticleOnSubject =
+        interstitial.vocabulary.test(title) && blocks.filter(isProse).length >= MIN_ARTICLE_PARAGRAPH_COUNT;
+    return !isArticleOnSubject && isInterstitialText(blocks, interstitial);
 }
 
 /** Extraction removes dialogs and forms. When it leaves next to nothing, the reason is in what it removed. */

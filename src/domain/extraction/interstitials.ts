@@ -12,14 +12,18 @@ export type Interstitial = {
     vocabulary: RegExp;
 };
 
-const WHOLE_TITLE = { before: "^(?:(?:oops|sorry|ups)[!,. ]+)?", after: "[!?.。！… ]*(?:$|[-–—|:·] )" };
+/** A site name can follow. Text directly after a colon continues a headline, as in "CAPTCHA: a short history". */
+const WHOLE_TITLE = {
+    before: "^(?:(?:oops|sorry|ups|error|[45]\\d\\d)[!,.: ]+)*",
+    after: "[!?.。！… ]*(?:$|[-–—|·] | :+ )",
+};
 
 export const INTERSTITIALS: Interstitial[] = [
     {
         errorCode: "pageBlocked",
         title: createPhrasePattern(
             [
-                "just a moment|one more step|attention required|access (?:to this page has been )?denied|are you a (?:ro)?bot|(?:human|security|bot) (?:check|verification)|captcha|(?:403 )?forbidden|pardon our interruption",
+                "just a moment|one more step|attention required|access (?:to this page has been )?denied|are you a (?:ro)?bot|(?:human|security|bot|browser|client) (?:check|verification|challenge)|captcha|(?:403 )?forbidden|pardon our interruption",
                 "(?:nur )?einen moment(?: bitte)?|zugriff verweigert|sicherheits(?:über)?prüfung|un momento|acceso denegado|verificación de seguridad",
                 "しばらくお待ちください|アクセスが拒否されました|[请請]稍[候等后]|(?:安全|人[机機])[验驗][证證]|잠시만 기다[리려].{0,5}|보안 ?(?:확인|문자)",
             ],
@@ -125,7 +129,7 @@ export const INTERSTITIALS: Interstitial[] = [
             WHOLE_TITLE,
         ),
         message: createPhrasePattern([
-            "(?:please|you need to|you must) (?:enable|turn on) javascript|javascript is (?:disabled|not enabled) in|you are (?:being|not) redirected",
+            "(?:please|you need to|you must) (?:enable|turn on) javascript|javascript is (?:disabled|not enabled) in|you are (?:being|not) redirected|^loading\\W*(?:please wait\\W*)?$",
             "aktivieren? (?:sie )?(?:bitte )?javascript|(?:activ|habilit)[ae] javascript",
             "javascript\\s?を有効にして|[请請](?:启用|啟用|开启|開啟)\\s?javascript|(?:javascript|자바스크립트)를 (?:활성화|사용하도록 설정)[해하]",
         ]),

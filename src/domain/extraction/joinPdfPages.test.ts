@@ -91,6 +91,17 @@ describe("joinPdfPages", () => {
         );
     });
 
+    test("drops the header of a chapter after its first page", () => {
+        const chapterPages = ["Currents\nFlood.", "Currents\nSlack.", "Currents\nEbb."];
+        const otherPages = Array.from({ length: 10 }, (_, index) => `Port ${index} is tidal.`);
+
+        expect(joinPdfPages([...chapterPages, ...otherPages])).toContain("Currents\n\nFlood.\n\nSlack.\n\nEbb.");
+    });
+
+    test("keeps rows of numbers in which one value rises with the page", () => {
+        expect(joinPdfPages(["1990 4.1 7.5", "1991 3.8 6.9"])).toBe("1990 4.1 7.5\n\n1991 3.8 6.9");
+    });
+
     test("keeps the text of identical pages", () => {
         expect(joinPdfPages(["Mind the tide.", "Mind the tide."])).toBe("Mind the tide.\n\nMind the tide.");
     });

@@ -55,7 +55,7 @@ export function parseHtml(html: string): Document {
             return parent;
         }
         if (tagName === "math" && attributes.alttext) {
-            parent.append(attributes.alttext);
+            appendFormula(parent, attributes.alttext);
             return null;
         }
         const element = createElement(page, tagName, attributes);
@@ -79,6 +79,14 @@ export function parseHtml(html: string): Document {
         onend: flushText,
     }).end(html);
     return page;
+}
+
+function appendFormula(parent: Element, latex: string): void {
+    // A page that shows the formula as an image hides the wrapper of its MathML.
+    if (parent.childElementCount === 0) {
+        parent.removeAttribute("style");
+    }
+    parent.append(latex.replace(/^\{\\(?:display|text)style (.*)\}$/s, "$1"));
 }
 
 function createElement(page: Document, tagName: string, attributes: Attributes): Element {

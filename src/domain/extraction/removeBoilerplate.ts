@@ -95,7 +95,8 @@ function findUnmarkedFigure(image: Element): Element | null {
         }
         figure = figure.parentElement;
     }
-    if (figure.localName !== "div" || figure.childElementCount > MAX_FIGURE_CHILD_COUNT) {
+    const isIllustratedStep = figure.matches("ol > li > :only-child");
+    if (figure.localName !== "div" || figure.childElementCount > MAX_FIGURE_CHILD_COUNT || isIllustratedStep) {
         return null;
     }
     const isShort = getDisplayWidth(collapseWhitespace(figure.textContent)) <= MAX_CAPTION_WIDTH;

@@ -69,6 +69,9 @@ function getColumnIndexes(cells: string[]): CsvHeader["columnIndexes"] {
 function isLinkTable(lines: string[], delimiter: string): boolean {
     const rows = lines.filter((line) => line.includes("://")).map((line) => splitCells(line, delimiter));
     const hasCellAfterLink = (cells: string[]): boolean =>
-        cells.slice(0, -1).some((cell) => parseWebUrl(cell) !== null);
+        cells
+            .filter((cell) => cell.trim() !== "")
+            .slice(0, -1)
+            .some((cell) => parseWebUrl(cell) !== null);
     return rows.length > 1 && rows.every((cells) => cells.length === rows[0]?.length && hasCellAfterLink(cells));
 }

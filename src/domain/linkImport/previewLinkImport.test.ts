@@ -86,6 +86,12 @@ test.each([
     expect((await previewFile(line)).links).toMatchObject([{ url, title }]);
 });
 
+test("reads a plain list whose lines end with a comma", async () => {
+    const { links } = await previewFile("https://example.com/a,\nhttps://example.com/b,\n");
+
+    expect(links).toMatchObject([{ url: "https://example.com/a" }, { url: "https://example.com/b" }]);
+});
+
 test("skips a link that is already saved", async () => {
     await insertTestArticle(database, { normalizedUrl: "https://example.com/t" });
 

@@ -1,26 +1,39 @@
 import type { TextRange } from "@/utils/text/parseBlocks";
 
-const URL_CANDIDATE = /(?:https?:\/\/|\bwww\.)[^\s<>"“”「」『』【】《》（）、。，！？]+/gi;
-const TRAILING_PUNCTUATION = ".,;:!?'’»…";
+/** A link also ends at the invisible characters that messaging apps put around it. */
+const URL_CANDIDATE =
+    /(?:https?:\/\/|\bwww\.)[^\s<>"“”「」『』【】《》（）、。，！？\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFFFC]+/gi;
+const SENTENCE_PUNCTUATION = ".,;:!?'’»…";
+const LIST_PUNCTUATION = ",;";
 const OPENING_BRACKETS: Record<string, string> = { ")": "(", "]": "[" };
 
 /** Returns the range of each link in `text` that starts with a scheme or "www.", without the punctuation after it. */
 export function findUrls(text: string): TextRange[] {
-    return [...text.matchAll(URL_CANDIDATE)].map((match) => ({
-        start: match.index,
-        end: match.index + getUrlLength(match[0]),
-    }));
+    const lines = new Set(text.split("\n").map((line) => line.trim()));
+    return [...text.matchAll(URL_CANDIDATE)].map(({ 0: candidate, index }) => {
+        // A link on a line of its own ends no sentence, so the period of "/wiki/Apple_Inc." belongs to it.
+        const punctuation = lines.has(candidate) ? LIST_PUNCTUATION : SENTENCE_PUNCTUATION;
+        return { start: index, end: index + getUrlLength(candidate, punctuation) };
+    });
 }
 
-function getUrlLength(candidate: string): number {
-    let length = candidate.length;
-    while (isSurroundingPunctuation(candidate.charAt(length - 1), candidate)) {
+function getUrlLength(candidate: string, punctuation: string): number {
+    let length = getBalancedLength(candidate);
+    while (punctuation.includes(candidate.charAt(length - 1))) {
         length -= 1;
     }
     return length;
 }
 
-function isSurroundingPunctuation(character: string, candidate: string): boolean {
-    const openingBracket = OPENING_BRACKETS[character];
-    return openingBracket ? !candidate.includes(openingBracket) : TRAILING_PUNCTUATION.includes(character);
+/** Returns the length of `candidate` before the first closing bracket that it has not opened. */
+function getBalancedLength(candidate: string): number {
+    const openBrackets: string[] = [];
+    for (const { 0: bracket, index } of candidate.matchAll(/[()[\]]/g)) {
+        if (!(bracket in OPENING_BRACKETS)) {
+            openBrackets.push(bracket);
+        } else if (openBrackets.pop() !== OPENING_BRACKETS[bracket]) {
+            return index;
+        }
+    }
+    return candidate.length;
 }

@@ -1,6 +1,8 @@
 const WEB_SCHEME = /^https?:\/\//i;
 const PERCENT_ESCAPE = /%[0-9a-f]{2}/gi;
 const UNRESERVED_CHARACTER = /[\w.~-]/;
+/** A single-page app selects its page by a fragment such as "#/posts/1" or "#!/posts/1". */
+const ROUTE_FRAGMENT = /^#(?:!\/?|\/)[^/]/;
 
 const TRACKING_PARAMETER_PREFIX = /^(?:utm_|mtm_|pk_(?:campaign|kwd|source|medium)|hsa_|_hs|__hs|oly_|vero_|wt[_.])/i;
 const TRACKING_PARAMETER_NAMES = new Set(
@@ -10,16 +12,17 @@ const TRACKING_PARAMETER_NAMES = new Set(
 
 /**
  * Returns the key by which duplicate links are recognized. It is never fetched.
- * The key ignores the scheme, credentials, "www.", trailing slashes, the fragment, tracking parameters and the order
- * of parameter names. `url` must be a value that `parseWebUrl` accepts.
+ * The key ignores the scheme, credentials, "www.", trailing slashes, a fragment that is not a route, tracking
+ * parameters and the order of parameter names. `url` must be a value that `parseWebUrl` accepts.
  */
 export function normalizeUrl(url: string): string {
     const text = url.trim();
-    const { hostname, port, pathname, search } = new URL(WEB_SCHEME.test(text) ? text : `https://${text}`);
+    const { hostname, port, pathname, search, hash } = new URL(WEB_SCHEME.test(text) ? text : `https://${text}`);
     const host = hostname.replace(/\.$/, "").replace(/^(?:www\.)+(?=.+\.)/, "");
     const portSuffix = port === "" || port === "443" ? "" : `:${port}`;
     const path = normalizeEscapes(pathname).replace(/\/+$/, "");
-    return `https://${host}${portSuffix}${path}${normalizeQuery(search)}`;
+    const route = ROUTE_FRAGMENT.test(hash) ? normalizeEscapes(hash) : "";
+    return `https://${host}${portSuffix}${path}${normalizeQuery(search)}${route}`;
 }
 
 // URLSearchParams decodes as UTF-8, which would map all Shift_JIS, GBK or EUC-KR values of one length to one key.

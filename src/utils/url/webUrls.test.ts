@@ -41,8 +41,13 @@ describe("findLinkInText", () => {
         expect(findLinkInText(text)).toEqual({ url: "https://example.com/t", title });
     });
 
-    test("keeps a closing parenthesis that belongs to the link", () => {
-        expect(findLinkInText("https://example.com/Tide_(sea)")?.url).toBe("https://example.com/Tide_(sea)");
+    test.each([
+        ["https://example.com/Tide_(sea)", "https://example.com/Tide_(sea)"],
+        ["Tides (https://example.com/Tide_(sea))", "https://example.com/Tide_(sea)"],
+        ["https://example.com/Washington,_D.C.", "https://example.com/Washington,_D.C."],
+        ["\u200Ehttps://example.com/t\uFFFC", "https://example.com/t"],
+    ])("finds the end of the link in %j", (text, expected) => {
+        expect(findLinkInText(text)?.url).toBe(expected);
     });
 
     test.each([

@@ -76,6 +76,21 @@ describe("archive", () => {
         expect(note).toContain("\n[^1]: [[How tides work]]\n");
     });
 
+    test("numbers the sources in the order of their first citation, as the concept page does", async () => {
+        const database = await createTestDatabase();
+        const uncited = await insertTestArticle(database, { title: "Orbits" });
+        const cited = await insertTestArticle(database, { title: "How tides work" });
+        await insertTestConcept(database, {
+            title: "Moon",
+            sourceArticleIds: [uncited.id, cited.id],
+            keyPoints: [{ text: "It pulls.", articleIds: [cited.id] }],
+        });
+
+        const note = (await exportNotes(database))["Concepts/Moon.md"];
+
+        expect(note?.match(/^\d\. .*/gm)).toEqual(["1. [[How tides work]]", "2. [[Orbits]]"]);
+    });
+
     test("links related concepts", async () => {
         const database = await createTestDatabase();
         const sourceArticleIds = [(await insertTestArticle(database)).id, (await insertTestArticle(database)).id];

@@ -7,10 +7,10 @@ import { createZipWriter } from "@/domain/markdownExport/createZipWriter";
 import type { NoteLabels } from "@/domain/markdownExport/noteFormat";
 import { reportProgress, type TaskControls } from "@/domain/reportProgress";
 import type { FileStore } from "@/models/fileStore";
-import type { Queryable } from "@/storage/database";
+import type { Database } from "@/storage/database";
 import { listArticleTitles, listConceptTitles } from "@/storage/exportTitles";
 
-type ExportRequest = TaskControls & { database: Queryable; files: FileStore; labels: NoteLabels; exportedAt: number };
+type ExportRequest = TaskControls & { database: Database; files: FileStore; labels: NoteLabels; exportedAt: number };
 
 type MarkdownExport = { uri: string; counts: { concept: number; article: number } };
 

@@ -1,4 +1,40 @@
 import type { Queryable } from "@/storage/database";
+import { getSettings } from "@/storage/settings";
+
+// A remote article is an unfinished one that another device processes, and that needs no file from that device.
+const REMOTE_ARTICLES = `
+    articles WHERE status NOT IN ('done', 'failed') AND processingDeviceId <> ?
+    AND (fileRef IS NULL OR originalText <> '')`;
+
+/** Returns the number of remote articles. */
+export async function countRemoteArticles(queryable: Queryable): Promise<number> {
+    const { deviceId } = await getSettings(queryable);
+    const row = await queryable.selectFirstRow<{ articleCount: number }>(
+        `SELECT count(*) AS articleCount FROM ${REMOTE_ARTICLES}`,
+        [deviceId],
+    );
+    return row?.articleCount ?? 0;
+}
+
+/** Returns the IDs of up to `limit` remote articles. */
+export async function listRemoteArticleIds(queryable: Queryable, limit: number): Promise<string[]> {
+    const { deviceId } = await getSettings(queryable);
+    const rows = await queryable.selectRows<{ id: string }>(`SELECT id FROM ${REMOTE_ARTICLES} LIMIT ?`, [
+        deviceId,
+        limit,
+    ]);
+    return rows.map((row) => row.id);
+}
+
+/** Returns the unfinished articles of `deviceId` that have a job in this database. */
+export async function listUnfinishedArticleIdsWithJob(queryable: Queryable, deviceId: string): Promise<string[]> {
+    const rows = await queryable.selectRows<{ articleId: string }>(
+        `SELECT articleId FROM jobs CROSS JOIN articles ON articles.id = articleId
+         WHERE status <> 'done' AND processingDeviceId = ?`,
+        [deviceId],
+    );
+    return rows.map((row) => row.articleId);
+}
 
 /** Returns those of `articleIds` that `deviceId` processes. */
 export async function listArticleIdsByDevice(

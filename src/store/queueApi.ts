@@ -7,6 +7,7 @@ import {
 import type { QueueCounts, QueueFailure, RegenerationProgress } from "@/models/job";
 import { getQueueCounts } from "@/storage/jobCounts";
 import { countUnorganizedFailedArticles, findJobSubjectTitle, listQueueFailures } from "@/storage/queueItems";
+import { countRemoteArticles } from "@/storage/syncedArticles";
 import { baseApi, createQueryFn } from "@/store/baseApi";
 import { getAnyChangeTag, getEntityTag } from "@/store/cacheTags";
 
@@ -26,6 +27,10 @@ export const queueApi = baseApi.injectEndpoints({
         }),
         countUnorganizedFailedArticles: build.query<number, void>({
             queryFn: createQueryFn(({ database }) => countUnorganizedFailedArticles(database)),
+        }),
+        countRemoteArticles: build.query<number, void>({
+            queryFn: createQueryFn(({ database }) => countRemoteArticles(database)),
+            providesTags: [getAnyChangeTag("article")],
         }),
         countRegenerableArticles: build.query<number, void>({
             queryFn: createQueryFn(({ database }) => countRegenerableArticles(database)),
@@ -49,6 +54,7 @@ export const {
     useListQueueFailuresQuery,
     useFindJobSubjectTitleQuery,
     useLazyCountUnorganizedFailedArticlesQuery,
+    useCountRemoteArticlesQuery,
     useCountRegenerableArticlesQuery,
     useGetRegenerationProgressQuery,
     useStartRegenerationMutation,

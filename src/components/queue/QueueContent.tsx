@@ -5,21 +5,22 @@ import { QueueList } from "@/components/queue/QueueList";
 import { QueueSkeleton } from "@/components/skeletons/QueueSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
-import { useGetQueueCountsQuery } from "@/store/queueApi";
+import { useCountRemoteArticlesQuery, useGetQueueCountsQuery } from "@/store/queueApi";
 
 /** The queue, or its loading, error or empty state. */
 export function QueueContent({ failedJobActions }: { failedJobActions: ReactElement }): ReactNode {
     const { t } = useTranslation();
     const { data: counts, isError, refetch } = useGetQueueCountsQuery();
+    const { data: remoteArticleCount = 0, isLoading } = useCountRemoteArticlesQuery();
 
     if (isError) {
         return <LoadErrorState onRetry={refetch} />;
     }
-    if (!counts) {
+    if (!counts || isLoading) {
         return <QueueSkeleton />;
     }
-    if (Object.values(counts).every((count) => count === 0)) {
+    if (remoteArticleCount === 0 && Object.values(counts).every((count) => count === 0)) {
         return <EmptyState title={t("queue.empty.title")} message={t("queue.empty.message")} />;
     }
-    return <QueueList counts={counts} failedJobActions={failedJobActions} />;
+    return <QueueList counts={counts} remoteArticleCount={remoteArticleCount} failedJobActions={failedJobActions} />;
 }

@@ -8,6 +8,7 @@ import { QueueCountsCard } from "@/components/queue/QueueCountsCard";
 import { QueueFailureRow } from "@/components/queue/QueueFailureRow";
 import { QueueStatus } from "@/components/queue/QueueStatus";
 import { RegenerationProgress } from "@/components/queue/RegenerationProgress";
+import { RemoteArticlesNotice } from "@/components/queue/RemoteArticlesNotice";
 import { RetryingJobs } from "@/components/queue/RetryingJobs";
 import { LoadErrorState } from "@/components/ui/LoadErrorState";
 import type { QueueCounts } from "@/models/job";
@@ -15,10 +16,10 @@ import { useListQueueFailuresQuery } from "@/store/queueApi";
 
 const PAGE_SIZE = 30;
 
-type QueueListProps = { counts: QueueCounts; failedJobActions: ReactElement };
+type QueueListProps = { counts: QueueCounts; remoteArticleCount: number; failedJobActions: ReactElement };
 
 /** The state of the queue, followed by the failed items, which load page by page. */
-export function QueueList({ counts, failedJobActions }: QueueListProps): ReactNode {
+export function QueueList({ counts, remoteArticleCount, failedJobActions }: QueueListProps): ReactNode {
     const insets = useSafeAreaInsets();
     const [limit, setLimit] = useState(PAGE_SIZE);
     const { data: failures, isError, refetch } = useListQueueFailuresQuery({ state: "failed", limit });
@@ -51,6 +52,7 @@ export function QueueList({ counts, failedJobActions }: QueueListProps): ReactNo
                     <View className="gap-6 px-5">
                         <QueueCountsCard counts={counts} />
                         <QueueStatus hasWaitingJobs={counts.pending > 0} />
+                        {remoteArticleCount > 0 && <RemoteArticlesNotice articleCount={remoteArticleCount} />}
                         <RegenerationProgress />
                         <RetryingJobs />
                         {counts.failed > 0 && failedJobActions}

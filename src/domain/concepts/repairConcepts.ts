@@ -16,6 +16,7 @@ import type { Queryable, Transaction } from "@/storage/database";
 import { findJobByConceptId } from "@/storage/jobs";
 import { deleteRecord, findRecord } from "@/storage/records";
 import { getSettings } from "@/storage/settings";
+import { getSyncState } from "@/storage/syncState";
 import { findTombstone } from "@/storage/tombstones";
 
 /**
@@ -47,7 +48,9 @@ async function repairConcept(transaction: Transaction, conceptId: string, device
     const usedArticleIds = [...listCitedArticleIds(concept.keyPoints), ...concept.summaryArticleIds];
     const removedArticleIds = await listRemovedArticleIds(transaction, concept.id, usedArticleIds);
     if (!(await hasSources(transaction, concept.id))) {
-        if (removedArticleIds.length > 0 || (await hasRemovedSources(transaction, concept.id))) {
+        const hasLostSources = removedArticleIds.length > 0 || (await hasRemovedSources(transaction, concept.id));
+        // The remaining sources can be on a page that an interrupted pull has not reached.
+        if (hasLostSources && !(await getSyncState(transaction)).isPullIncomplete) {
             await removeEmptyConcept(transaction, concept);
         }
         return;

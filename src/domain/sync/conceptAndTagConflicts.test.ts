@@ -163,6 +163,47 @@ test("keeps an edited summary and the point of a source that another device adde
     ]);
 });
 
+describe.each(["before", "after"])("a summary that was written %s a change on another device", (order) => {
+    /** Returns the concepts after one device has written the summary of "Tide" and another has run `changeConcept`. */
+    async function syncConcurrentEdits(changeConcept: (device: SyncDevice, tideId: string) => Promise<unknown>) {
+        const [phone, tablet] = await startDevicePair();
+        await phone.saveArticle("The Moon causes the tide.");
+        await syncDevices(phone, tablet);
+        const tideId = await getConceptId(phone, "Tide");
+        const edits = [
+            () => editConcept(phone.database, tideId, { summary: "My own words." }),
+            () => changeConcept(tablet, tideId),
+        ];
+        for (const applyEdit of order === "before" ? edits : edits.reverse()) {
+            await applyEdit();
+        }
+        await expectConvergence(phone, tablet);
+        return listConcepts(phone);
+    }
+
+    test("survives hiding", async () => {
+        const concepts = await syncConcurrentEdits(({ database }, tideId) => hideConcept(database, tideId));
+
+        expect(concepts[1]).toMatchObject({ summary: "My own words.", hidden: order === "before" });
+    });
+
+    test("is combined with a rename", async () => {
+        const concepts = await syncConcurrentEdits(({ database }, tideId) =>
+            editConcept(database, tideId, { title: "Ocean tide" }),
+        );
+
+        expect(concepts[1]).toMatchObject({ title: "Ocean tide", summary: "My own words." });
+    });
+
+    test("follows a merge", async () => {
+        const concepts = await syncConcurrentEdits(async (device, tideId) =>
+            mergeConcepts(device.database, tideId, await getConceptId(device, "Moon")),
+        );
+
+        expect(concepts).toMatchObject([{ title: "Moon", summary: "My own words." }]);
+    });
+});
+
 test("covers the sources of both devices after concurrent refreshes", async () => {
     const [phone, tablet] = await startDevicePair();
     await phone.saveArticle("The tide rises.");

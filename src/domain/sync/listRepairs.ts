@@ -11,7 +11,7 @@ export function listRepairs(outcome: MergeOutcome, source: MergeSource): Pending
     const { merged } = outcome;
     return [
         ...(merged.deleted ? listDeletionRepairs(merged) : listWriteRepairs(merged)),
-        ...(source === "pull" ? listLostSourceRepairs(outcome) : []),
+        ...(source === "pull" ? listLostSourceRepairs(outcome) : listMissingPageRepairs(outcome)),
     ];
 }
 
@@ -66,6 +66,12 @@ function listLostSourceRepairs({ local, merged }: MergeOutcome): PendingRepair[]
         return createRepairs(local.record.articleId, "lostSources");
     }
     return [];
+}
+
+/** A backup holds no jobs, so the first refresh of a concept that was still queued has to be requested again. */
+function listMissingPageRepairs({ merged }: MergeOutcome): PendingRepair[] {
+    const isEmptyConcept = merged.type === "concept" && !merged.deleted && merged.record.keyPoints.length === 0;
+    return isEmptyConcept ? createRepairs(merged.record.id, "conceptRefresh") : [];
 }
 
 function createRepairs(recordId: string, ...kinds: RepairKind[]): PendingRepair[] {

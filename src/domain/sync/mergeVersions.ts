@@ -1,6 +1,7 @@
 import { repairArticleJobs } from "@/domain/articles/repairArticleJobs";
 import { listRepairs, type MergeOutcome, type MergeSource } from "@/domain/sync/listRepairs";
 import { recoverDiscardedWork } from "@/domain/sync/recoverDiscardedWork";
+import { replaceClonedDeviceId } from "@/domain/sync/replaceClonedDeviceId";
 import { compareVersions, resolveConflict, stampAfter } from "@/domain/sync/resolveConflict";
 import { getOrganizedText } from "@/models/article";
 import type { EntityChange, RecordType } from "@/models/recordTypes";
@@ -39,6 +40,9 @@ export async function mergeVersions(
         transaction,
         changedOutcomes.filter(hasChangedText).map(({ merged }) => merged.record.id),
     );
+    if (source === "pull") {
+        await replaceClonedDeviceId(transaction, changedOutcomes);
+    }
     // Jobs cannot wait for the repairs: a step in flight must not commit a result for text that was just replaced.
     await repairArticleJobs(transaction, [...new Set(changedOutcomes.flatMap(listProcessedArticleIds))]);
 }

@@ -1,4 +1,6 @@
+import { absorbConcept } from "@/domain/concepts/absorbConcept";
 import { getUserWrittenContent, listCitedArticleIds } from "@/domain/concepts/conceptContent";
+import { findMergeRoot } from "@/domain/concepts/mergeChain";
 import type { MergeOutcome } from "@/domain/sync/listRepairs";
 import type { Concept } from "@/models/concept";
 import type { Tag } from "@/models/tag";
@@ -31,6 +33,23 @@ export async function recoverDiscardedWork(
                 await recoverAutomaticMerge(transaction, "tag", merged.record, discarded.record);
             }
         }
+        if (local.type === "concept" && incoming.type === "concept" && !local.deleted && !incoming.deleted) {
+            await recoverMergedSummary(transaction, [local.record, incoming.record]);
+        }
+    }
+}
+
+/** Moves a summary that the user wrote on one device to the concept that a second device has merged its own into. */
+async function recoverMergedSummary(transaction: Transaction, versions: Concept[]): Promise<void> {
+    const edited = versions.find((version) => version.mergedInto === null && version.isSummaryUserWritten);
+    const targetId = versions.find((version) => !version.userEdited)?.mergedInto;
+    if (!edited || !targetId) {
+        return;
+    }
+    const concept = await findRecord(transaction, "concept", edited.id);
+    const target = await findMergeRoot(transaction, targetId);
+    if (concept && target && target.id !== concept.id) {
+        await absorbConcept(transaction, concept, target, "system");
     }
 }
 

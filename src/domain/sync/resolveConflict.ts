@@ -1,4 +1,6 @@
+import { selectAliases } from "@/domain/concepts/conceptNames";
 import type { Article } from "@/models/article";
+import type { Concept } from "@/models/concept";
 import { getRevision, type RecordVersion } from "@/models/recordVersion";
 
 /**
@@ -10,10 +12,7 @@ export function resolveConflict(first: RecordVersion, second: RecordVersion): Re
     const [earlier, later] = compareVersions(first, second) <= 0 ? [first, second] : [second, first];
     const [winner, loser] =
         earlier.record.userUpdatedAt > later.record.userUpdatedAt ? [earlier, later] : [later, earlier];
-    const merged =
-        winner.type === "article" && loser.type === "article" && !winner.deleted && !loser.deleted
-            ? { ...winner, record: mergeArticles(winner.record, loser.record) }
-            : winner;
+    const merged = mergeFields(winner, loser);
     return compareVersions(merged, later) === 0 ? later : stampAfter(merged, later);
 }
 
@@ -34,6 +33,41 @@ export function stampAfter<Version extends RecordVersion>(version: Version, othe
     const updatedAt = Math.max(version.record.updatedAt, other.record.updatedAt) + 1;
     const userUpdatedAt = Math.max(version.record.userUpdatedAt, other.record.userUpdatedAt);
     return { ...version, record: { ...version.record, updatedAt, userUpdatedAt } };
+}
+
+function mergeFields(winner: RecordVersion, loser: RecordVersion): RecordVersion {
+    if (winner.deleted || loser.deleted) {
+        return winner;
+    }
+    if (winner.type === "article" && loser.type === "article") {
+        return { ...winner, record: mergeArticles(winner.record, loser.record) };
+    }
+    if (winner.type === "concept" && loser.type === "concept") {
+        return { ...winner, record: mergeConceptEdits(winner.record, loser.record) };
+    }
+    return winner;
+}
+
+/**
+ * Keeps the title and the summary that the user wrote in `loser` when `winner` was written without having seen them.
+ * A version that has seen an edit has `userEdited`, keeps a former title as an alias, and gains no generated summary.
+ */
+function mergeConceptEdits(winner: Concept, loser: Concept): Concept {
+    if (!loser.userEdited) {
+        return winner;
+    }
+    const hasMissedTitle =
+        !winner.userEdited || (loser.aliases.includes(winner.title) && !winner.aliases.includes(loser.title));
+    const hasMissedSummary = loser.isSummaryUserWritten && (!winner.userEdited || winner.summaryArticleIds.length > 0);
+    return {
+        ...winner,
+        ...(hasMissedTitle && {
+            title: loser.title,
+            aliases: selectAliases(loser.title, [...loser.aliases, ...winner.aliases]),
+        }),
+        ...(hasMissedSummary && { summary: loser.summary, isSummaryUserWritten: true, summaryArticleIds: [] }),
+        userEdited: true,
+    };
 }
 
 /** Keeps a title that the user wrote on one device together with the processing results of another. */

@@ -38,6 +38,7 @@ export const ARTICLE_SCHEMA = `
     CREATE INDEX articlesByNormalizedUrl ON articles (normalizedUrl) WHERE normalizedUrl IS NOT NULL;
     CREATE INDEX articlesByRedirectUrl ON articles (normalizedRedirectUrl) WHERE normalizedRedirectUrl IS NOT NULL;
     CREATE INDEX doneArticlesByOutputLang ON articles (outputLang, createdAt, id) WHERE status = 'done';
+    CREATE INDEX unfinishedArticlesByDevice ON articles (processingDeviceId) WHERE status NOT IN ('done', 'failed');
 
     -- doneLang is the outputLang of an article whose status is 'done', and '' for every other article.
     CREATE TABLE articleCounts (doneLang TEXT PRIMARY KEY, articleCount INTEGER NOT NULL) STRICT, WITHOUT ROWID;

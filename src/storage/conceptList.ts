@@ -16,8 +16,9 @@ const SELECT_LIST_ROWS = `
         coalesce(
             keyPoints ->> '$[0].text',
             (SELECT excerpt FROM conceptSources WHERE conceptId = concepts.id ORDER BY ordinal, articleId LIMIT 1)
-        ) AS previewText
-    FROM concepts LEFT JOIN jobs ON jobs.conceptId = concepts.id`;
+        ) AS previewText`;
+
+const CONCEPTS_WITH_JOBS = "concepts LEFT JOIN jobs ON jobs.conceptId = concepts.id";
 
 /** Returns the first `limit` visible concepts. */
 export async function listVisibleConcepts(
@@ -25,7 +26,7 @@ export async function listVisibleConcepts(
     { order, limit }: ListOptions,
 ): Promise<ConceptListItem[]> {
     const rows = await queryable.selectRows<ListRow>(
-        `${SELECT_LIST_ROWS} WHERE isVisible = 1 ORDER BY ${ORDER_CLAUSES[order]} LIMIT ?`,
+        `${SELECT_LIST_ROWS} FROM ${CONCEPTS_WITH_JOBS} WHERE isVisible = 1 ORDER BY ${ORDER_CLAUSES[order]} LIMIT ?`,
         [limit],
     );
     return rows.map(decodeListRow);
@@ -39,9 +40,11 @@ export async function listMatchingConcepts(
 ): Promise<ConceptListItem[]> {
     const matchesAnyText = terms.map(() => "instr(namesText || ' ' || keyPointsText, ?)").join(" AND ");
     const matchesNames = terms.map(() => "instr(namesText, ?) > 0").join(" AND ");
+    // CROSS JOIN fixes the join order, so that only the rows of matching concepts are read.
     const rows = await queryable.selectRows<ListRow>(
-        `${SELECT_LIST_ROWS} JOIN conceptSearchTexts ON conceptSearchTexts.conceptId = concepts.id
-         WHERE isVisible = 1 AND ${matchesAnyText} ORDER BY (${matchesNames}) DESC, ${ORDER_CLAUSES[order]} LIMIT ?`,
+        `${SELECT_LIST_ROWS} FROM conceptSearchTexts CROSS JOIN ${CONCEPTS_WITH_JOBS}
+         WHERE concepts.id = conceptSearchTexts.conceptId AND isVisible = 1 AND ${matchesAnyText}
+         ORDER BY (${matchesNames}) DESC, ${ORDER_CLAUSES[order]} LIMIT ?`,
         [...terms, ...terms, limit],
     );
     return rows.map(decodeListRow);

@@ -27,6 +27,18 @@ jest.mock("@modules/system-ai", () => ({
     systemAIModule: jest.requireActual("@test/systemAIModule/createFakeSystemAIModule").createFakeSystemAIModule(),
 }));
 
+// Jest calls a factory when its module is first imported.
+const mockEvaluatedPackages: string[] = [];
+jest.mock("@exodus/bytes/encoding.js", () => mockRecordEvaluation("@exodus/bytes/encoding.js"));
+jest.mock("@mozilla/readability", () => mockRecordEvaluation("@mozilla/readability"));
+jest.mock("htmlparser2", () => mockRecordEvaluation("htmlparser2"));
+jest.mock("linkedom", () => mockRecordEvaluation("linkedom"));
+
+function mockRecordEvaluation(packageName: string): unknown {
+    mockEvaluatedPackages.push(packageName);
+    return jest.requireActual(packageName);
+}
+
 const appGroupContainer = new Directory(Paths.document, "app-group");
 const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 
@@ -79,4 +91,15 @@ test("opens one database connection for the interface and a background run", asy
     expect(jest.mocked(openDatabaseAsync).mock.calls).toEqual([
         ["tidefolio.db", { finalizeUnusedStatementsBeforeClosing: false }],
     ]);
+});
+
+test("evaluates the HTML parser and the charset tables on first use, not at launch", async () => {
+    renderRegisteredComponent();
+    await screen.findByRole("heading", { name: "Library" });
+    expect(mockEvaluatedPackages).toEqual([]);
+
+    await import("@/domain/extraction/fetchPage");
+    await import("@/domain/extraction/extractArticle");
+
+    expect(mockEvaluatedPackages).toHaveLength(4);
 });

@@ -84,3 +84,17 @@ test("the pieces of any text fit the token limit and concatenate to the text", (
 test("groups consecutive items up to the token limit, and a larger item alone", () => {
     expect(groupByTokenLimit([4, 6, 1, 20, 3, 3], 10, (tokenCount) => tokenCount)).toEqual([[4, 6], [1], [20], [3, 3]]);
 });
+
+test("the groups of any items keep their order, and only a single item can exceed the token limit", () => {
+    fc.assert(
+        fc.property(fc.array(fc.nat(60), { size: "medium" }), fc.integer({ min: 1, max: 100 }), (items, tokenLimit) => {
+            const groups = groupByTokenLimit(items, tokenLimit, (tokenCount) => tokenCount);
+
+            expect(groups.flat()).toEqual(items);
+            for (const group of groups.filter(({ length }) => length !== 1)) {
+                expect(group.reduce((sum, tokenCount) => sum + tokenCount)).toBeLessThanOrEqual(tokenLimit);
+            }
+        }),
+        PROPERTY_OPTIONS,
+    );
+});

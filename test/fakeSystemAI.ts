@@ -79,7 +79,7 @@ function createCannedTasks({ conceptTitles = [], tagNames = [], translations = {
                 .map((sentence) => sentence.text),
             title: needsTitle ? "Generated title" : null,
         }),
-        suggestTags: async () => tagNames,
+        suggestTags: async () => tagNames.map((name) => ({ name, englishName: name })),
         extractConcepts: async ({ sentences }) =>
             conceptTitles.flatMap((title) => {
                 const index = sentences.findIndex((sentence) => sentence.toLowerCase().includes(title.toLowerCase()));

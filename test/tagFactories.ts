@@ -5,9 +5,10 @@ import type { NewRecord } from "@/storage/records";
 import { listMostUsedTags, listTagsByCurrentName } from "@/storage/tags";
 import { insertTestArticle } from "@test/factories";
 
-/** Applies `tagNames` as the result of automatic tagging. */
+/** Applies `tagNames` as the result of automatic tagging in English. */
 export function proposeTags(database: Database, articleId: string, tagNames: string[]): Promise<void> {
-    return database.runTransaction((transaction) => applyAutomaticTags(transaction, articleId, tagNames));
+    const proposals = tagNames.map((name) => ({ name, englishName: name }));
+    return database.runTransaction((transaction) => applyAutomaticTags(transaction, articleId, proposals));
 }
 
 /** Inserts an article with automatic tags and returns its ID. */

@@ -1,6 +1,7 @@
 import type {
     ConceptExtractionRequest,
     ProposedConcept,
+    ProposedTag,
     SummaryRequest,
     SummaryResult,
     TagRequest,
@@ -38,14 +39,14 @@ export function summarizeText(request: SummaryRequest): SummaryResult {
 }
 
 /** Returns the existing tags that the article mentions, then its main phrases. */
-export function suggestTags({ title, points, existingTagNames }: TagRequest): string[] {
+export function suggestTags({ title, points, existingTagNames }: TagRequest): ProposedTag[] {
     const headline = removeUntranslatedMarkers(title);
     const sentences = points.map(removeUntranslatedMarkers);
     const candidates = [
         ...rankMentionedTitles(existingTagNames, [headline, ...sentences]),
         ...selectDistinctPhrases(listTopics(headline, sentences), MAX_NEW_TAG_COUNT),
     ];
-    return selectDistinctPhrases(candidates, MAX_TAG_COUNT).map((phrase) => phrase.title);
+    return selectDistinctPhrases(candidates, MAX_TAG_COUNT).map(({ title: name }) => ({ name, englishName: name }));
 }
 
 /** Proposes the existing concepts that the text is about, then its main phrases. */

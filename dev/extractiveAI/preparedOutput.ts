@@ -6,6 +6,7 @@ import type {
     ConceptSummaryRequest,
     ConceptSummaryResult,
     ProposedConcept,
+    ProposedTag,
     SummaryRequest,
     SummaryResult,
     TagRequest,
@@ -14,7 +15,7 @@ import { parseBlocks } from "@/utils/text/parseBlocks";
 import { applyCorrections } from "@dev/extractiveAI/applyCorrections";
 import { summarizeConcept } from "@dev/extractiveAI/excerptTasks";
 import { SAMPLE_CHATS } from "@dev/scenarios/sample/sampleChats";
-import { joinBlocks, SAMPLE_CONCEPTS, SAMPLE_TEXTS } from "@dev/scenarios/sample/sampleContent";
+import { findSampleText, joinBlocks, SAMPLE_CONCEPTS, SAMPLE_TEXTS } from "@dev/scenarios/sample/sampleContent";
 
 // Each function returns undefined for a request that is not about the sample library.
 
@@ -49,9 +50,11 @@ export function findPreparedSummary({ text, needsTitle, corrections }: SummaryRe
     );
 }
 
-/** Returns the tags of a sample article. */
-export function findPreparedTags({ title, outputLang }: TagRequest): string[] | undefined {
-    return PREPARED_TEXTS.find((text) => text.title === title && text.lang === outputLang)?.tags;
+/** Returns the tags of a sample article, which are in the same order in every language. */
+export function findPreparedTags({ title, outputLang }: TagRequest): ProposedTag[] | undefined {
+    const sampleText = PREPARED_TEXTS.find((text) => text.title === title && text.lang === outputLang);
+    const englishNames = sampleText && findSampleText(sampleText.articleId, "en")?.tags;
+    return sampleText?.tags?.map((name, index) => ({ name, englishName: englishNames?.[index] ?? name }));
 }
 
 /** Proposes the concepts that the blocks of a sample article are annotated with. */

@@ -37,6 +37,8 @@ export type SummaryResult = { points: string[]; title: string | null };
 
 export type TagRequest = ArticleRequest & { points: string[]; existingTagNames: string[] };
 
+export type ProposedTag = { name: string; englishName: string };
+
 export type ConceptExtractionRequest = ArticleRequest & {
     sentences: string[];
     existingTitles: string[];
@@ -85,7 +87,7 @@ export interface SystemAI {
     /** Returns one translation for each element of `request.texts`. */
     translateText(request: TranslationRequest, signal: AbortSignal): Promise<string[]>;
     summarizeText(request: SummaryRequest, signal: AbortSignal): Promise<SummaryResult>;
-    suggestTags(request: TagRequest, signal: AbortSignal): Promise<string[]>;
+    suggestTags(request: TagRequest, signal: AbortSignal): Promise<ProposedTag[]>;
     extractConcepts(request: ConceptExtractionRequest, signal: AbortSignal): Promise<ProposedConcept[]>;
     summarizeConcept(request: ConceptSummaryRequest, signal: AbortSignal): Promise<ConceptSummaryResult>;
     answerQuestion(request: AnswerRequest, signal: AbortSignal): Promise<AnswerSegment[]>;

@@ -4,6 +4,8 @@ import { baseRecordSchema, recordIdSchema } from "@/models/record";
 
 export const tagSchema = baseRecordSchema.extend({
     name: z.string(),
+    /** Identifies the tag across generation languages. Null for a manual tag that the model has never proposed. */
+    englishName: z.string().nullable(),
     /** Names that the tag had before a rename. Automatic tagging resolves them to this tag. */
     formerNames: z.array(z.string()),
     hidden: z.boolean(),

@@ -14,7 +14,7 @@ type TokenBudget = {
 export const TOKEN_BUDGETS = {
     translateText: { inputTokenLimit: 1500, outputTokenLimit: 2100 },
     summarizeText: { inputTokenLimit: 3100, outputTokenLimit: 600 },
-    suggestTags: { inputTokenLimit: 2900, outputTokenLimit: 100 },
+    suggestTags: { inputTokenLimit: 2900, outputTokenLimit: 200 },
     extractConcepts: { inputTokenLimit: 2950, outputTokenLimit: 500 },
     summarizeConcept: { inputTokenLimit: 2700, outputTokenLimit: 800 },
     answerQuestion: { inputTokenLimit: 2800, outputTokenLimit: 700 },

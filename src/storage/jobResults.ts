@@ -1,3 +1,4 @@
+import type { ProposedTag } from "@/models/systemAI";
 import type { Queryable, Transaction } from "@/storage/database";
 
 /** What an article's steps hand to later steps. */
@@ -9,7 +10,7 @@ export type StepResults = {
     /** `text` covers the organized part of the article only. */
     translation: { title: string | null; text: string };
     summary: { title: string | null; points: string[]; isGenerated: boolean };
-    tagNames: string[];
+    tags: ProposedTag[];
 };
 
 /** A checkpoint wraps its result, so that a null result differs from a missing checkpoint. */

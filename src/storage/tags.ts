@@ -45,6 +45,11 @@ export function listTagsByCurrentName(queryable: Queryable, name: string): Promi
     return selectRecords(queryable, "tag", "WHERE nameKey = ? AND mergedInto IS NULL ORDER BY id", [foldCase(name)]);
 }
 
+/** Returns the tags with `englishName`, merged ones included, by ID. */
+export function listTagsByEnglishName(queryable: Queryable, englishName: string): Promise<Tag[]> {
+    return selectRecords(queryable, "tag", "WHERE englishNameKey = ? ORDER BY id", [foldCase(englishName)]);
+}
+
 /** Returns the tag that most recently gave up `name` in a rename or a merge, or null when none did. */
 export async function findTagByFormerName(queryable: Queryable, name: string): Promise<Tag | null> {
     const nameKey = foldCase(name);
@@ -75,9 +80,13 @@ export async function listMergedTagIds(queryable: Queryable, tagId: string): Pro
 /** Rebuilds the device-local keys by which `tag` is found. Call it after every write of its names. */
 export async function indexTagNames(
     transaction: Transaction,
-    tag: Pick<Tag, "id" | "name" | "formerNames">,
+    tag: Pick<Tag, "id" | "name" | "englishName" | "formerNames">,
 ): Promise<void> {
-    await transaction.runStatement("UPDATE tags SET nameKey = ? WHERE id = ?", [foldCase(tag.name), tag.id]);
+    await transaction.runStatement("UPDATE tags SET nameKey = ?, englishNameKey = ? WHERE id = ?", [
+        foldCase(tag.name),
+        tag.englishName && foldCase(tag.englishName),
+        tag.id,
+    ]);
     await transaction.runStatement("DELETE FROM tagFormerNames WHERE tagId = ?", [tag.id]);
     await transaction.runStatement(
         "INSERT INTO tagFormerNames (tagId, nameKey) SELECT DISTINCT ?, value FROM json_each(?)",

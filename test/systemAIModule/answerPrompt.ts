@@ -35,8 +35,10 @@ export async function answerPrompt(responder: SystemAI, request: GenerationReque
         }
         case "summarizeText":
             return responder.summarizeText(input, signal);
-        case "suggestTags":
-            return { tags: await responder.suggestTags(input, signal) };
+        case "suggestTags": {
+            const tags = await responder.suggestTags(input, signal);
+            return { tags: input.outputLang === "en" ? tags.map((tag) => tag.name) : tags };
+        }
         case "extractConcepts": {
             const concepts = await responder.extractConcepts(input, signal);
             return {

@@ -5,6 +5,7 @@ import {
     startRegeneration,
     stopRegeneration,
 } from "@/domain/pipeline/regeneration";
+import { detachTag } from "@/domain/tags/detachTag";
 import { ModelError } from "@/models/errors";
 import type { Language } from "@/models/language";
 import { getArticle } from "@/storage/articles";
@@ -67,7 +68,7 @@ test("restores the original title and drops the translation in the article's own
 test("does not offer the model the tags of the previous language", async () => {
     const services = createTestServices();
     services.systemAI.tasks.suggestTags = async ({ existingTagNames, outputLang }) => [
-        existingTagNames[0] ?? `Tag ${outputLang}`,
+        { name: existingTagNames[0] ?? `Tag ${outputLang}`, englishName: "Tag en" },
     ];
     const app = await startTestWorker(services);
     const articleId = await saveProcessedArticle(app, TIDES_TEXT);
@@ -77,6 +78,23 @@ test("does not offer the model the tags of the previous language", async () => {
     await app.worker.waitUntilIdle();
 
     expect(await listArticleTags(app.database, articleId)).toMatchObject([{ name: "Tag de" }]);
+});
+
+test("a tag that the user removed does not return in the new language", async () => {
+    const services = createTestServices();
+    services.systemAI.tasks.suggestTags = async ({ outputLang }) => [
+        { name: outputLang === "de" ? "Meer" : "Sea", englishName: "Sea" },
+    ];
+    const app = await startTestWorker(services);
+    const articleId = await saveProcessedArticle(app, TIDES_TEXT);
+    await detachTag(app.database, articleId, "Sea");
+    await setGenerationLanguage(app.database, "de");
+
+    await startRegeneration(app.database);
+    await app.worker.waitUntilIdle();
+
+    expect(await getArticle(app.database, articleId)).toMatchObject({ outputLang: "de" });
+    expect(await listArticleTags(app.database, articleId)).toEqual([]);
 });
 
 test("stopping leaves the article in progress unchanged", async () => {

@@ -1,28 +1,33 @@
-import { insertTag } from "@/domain/tags/insertTag";
-import { resolveMergedTag } from "@/domain/tags/resolveMergedTag";
+import { resolveProposedTag } from "@/domain/tags/resolveProposedTag";
 import { saveArticleTag } from "@/domain/tags/saveArticleTag";
 import { filterValidTagNames } from "@/domain/tags/tagNames";
-import type { Tag } from "@/models/tag";
+import type { ProposedTag } from "@/models/systemAI";
 import { listArticleTagRecordsByArticle } from "@/storage/articleTags";
 import type { Transaction } from "@/storage/database";
 import { deleteRecord } from "@/storage/records";
-import { findTagByFormerName, listTagsByCurrentName } from "@/storage/tags";
 
 const MAX_AUTOMATIC_TAG_COUNT = 5;
 
 /**
- * Replaces an article's automatic tags with the first five of `names`. A tag that the user added to the article or
+ * Replaces an article's automatic tags with the first five of `proposals`. A tag that the user added to the article or
  * removed from it is left as it is. A hidden tag is attached and stays hidden, so that restoring it is complete.
  */
-export async function applyAutomaticTags(transaction: Transaction, articleId: string, names: string[]): Promise<void> {
+export async function applyAutomaticTags(
+    transaction: Transaction,
+    articleId: string,
+    proposals: ProposedTag[],
+): Promise<void> {
+    const articleTags = await listArticleTagRecordsByArticle(transaction, articleId);
     const proposedTagIds = new Set<string>();
-    for (const name of filterValidTagNames(names)) {
-        if (proposedTagIds.size < MAX_AUTOMATIC_TAG_COUNT) {
-            proposedTagIds.add((await resolveProposedName(transaction, name)).id);
+    for (const proposal of proposals) {
+        const [name] = filterValidTagNames([proposal.name]);
+        if (name !== undefined && proposedTagIds.size < MAX_AUTOMATIC_TAG_COUNT) {
+            const [englishName = name] = filterValidTagNames([proposal.englishName]);
+            const tag = await resolveProposedTag(transaction, { name, englishName }, articleTags);
+            proposedTagIds.add(tag.id);
         }
     }
 
-    const articleTags = await listArticleTagRecordsByArticle(transaction, articleId);
     for (const { id, tagId, auto, removed } of articleTags) {
         if (auto && !removed && !proposedTagIds.has(tagId)) {
             await deleteRecord(transaction, "articleTag", id, "system");
@@ -33,10 +38,4 @@ export async function applyAutomaticTags(transaction: Transaction, articleId: st
             await saveArticleTag(transaction, { articleId, tagId, auto: true, removed: false }, "system");
         }
     }
-}
-
-async function resolveProposedName(transaction: Transaction, name: string): Promise<Tag> {
-    const [currentTag] = await listTagsByCurrentName(transaction, name);
-    const tag = currentTag ?? (await findTagByFormerName(transaction, name));
-    return tag ? resolveMergedTag(transaction, tag) : insertTag(transaction, name);
 }

@@ -33,7 +33,7 @@ export async function renameTag(database: Database, tagId: string, input: string
             (formerName) => foldCase(formerName) !== foldCase(name),
         );
         await updateRecord(transaction, "tag", tag.id, { name, formerNames }, "user");
-        await indexTagNames(transaction, { id: tag.id, name, formerNames });
+        await indexTagNames(transaction, { ...tag, name, formerNames });
         return { conflictingTag: null };
     });
 }

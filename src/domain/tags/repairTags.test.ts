@@ -22,7 +22,7 @@ async function pullTag(fields: Pick<Tag, "id" | "name"> & Partial<Tag>): Promise
         await insertRecord(
             transaction,
             "tag",
-            { formerNames: [], hidden: false, mergedInto: null, ...fields },
+            { englishName: null, formerNames: [], hidden: false, mergedInto: null, ...fields },
             "system",
         );
     });

@@ -85,7 +85,7 @@ test("counts hidden concepts and tags together", async () => {
         insertRecord(
             transaction,
             "tag",
-            { id: "tag", name: "Sea", formerNames: [], hidden: true, mergedInto: null },
+            { id: "tag", name: "Sea", englishName: null, formerNames: [], hidden: true, mergedInto: null },
             "user",
         ),
     );

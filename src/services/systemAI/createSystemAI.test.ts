@@ -241,12 +241,25 @@ describe("output language", () => {
     });
 
     test("accepts Latin tags that a Japanese article uses", async () => {
-        const { systemAI } = createAdapter({ tags: ["npm", "webpack", "esbuild"] });
+        const expectedTags = ["npm", "webpack", "esbuild"].map((name) => ({ name, englishName: name }));
+        const { systemAI } = createAdapter({ tags: expectedTags });
         const points = ["npmからwebpackとesbuildを導入する。"];
 
         const tags = await systemAI.suggestTags({ ...ARTICLE, outputLang: "ja", points, existingTagNames: [] }, signal);
 
-        expect(tags).toEqual(["npm", "webpack", "esbuild"]);
+        expect(tags).toEqual(expectedTags);
+    });
+
+    test("accepts the English name of a Japanese tag", async () => {
+        const expectedTags = [{ name: "潮力", englishName: "tidal power generation" }];
+        const { systemAI } = createAdapter({ tags: expectedTags });
+
+        const tags = await systemAI.suggestTags(
+            { ...ARTICLE, outputLang: "ja", points: [], existingTagNames: [] },
+            signal,
+        );
+
+        expect(tags).toEqual(expectedTags);
     });
 });
 

@@ -26,7 +26,7 @@ export async function runLinkStep(context: JobContext, article: Article): Promis
     const { outputLang } = input;
     const translation = await findJobResult(context.database, context.job.id, "translation");
     const summary = await loadStepResult(context, "summary");
-    const tagNames = await loadStepResult(context, "tagNames");
+    const tags = await loadStepResult(context, "tags");
     const proposals = await proposeConcepts(context, input).catch((error: unknown) => {
         // A first summary is worth publishing without concepts. Publishing again would remove the article's sources.
         if (isModelError(error, "refused") && summary.isGenerated && article.outputLang === null) {
@@ -37,8 +37,8 @@ export async function runLinkStep(context: JobContext, article: Article): Promis
     await context.completeStep(async (transaction) => {
         await publishArticleResults(transaction, articleId, { outputLang, translation, summary });
         // An empty list is the result of a failed tag call, which must not remove the earlier tags.
-        if (tagNames.length > 0) {
-            await applyAutomaticTags(transaction, articleId, tagNames);
+        if (tags.length > 0) {
+            await applyAutomaticTags(transaction, articleId, tags);
         }
         await publishConceptSources(transaction, { articleId, outputLang, proposals, priority: context.job.priority });
         await markCorrectionsApplied(transaction, articleId);

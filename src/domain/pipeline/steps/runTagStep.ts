@@ -4,7 +4,7 @@ import { loadStepInput, loadStepResult } from "@/domain/pipeline/steps/stepInput
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import type { Language } from "@/models/language";
-import type { TagRequest } from "@/models/systemAI";
+import type { ProposedTag, TagRequest } from "@/models/systemAI";
 import { saveJobResult } from "@/storage/jobResults";
 import { listTagNamesInLanguage } from "@/storage/tagSuggestions";
 import { groupByTokenLimit } from "@/utils/text/groupByTokenLimit";
@@ -18,9 +18,9 @@ export async function runTagStep(context: JobContext, article: Article): Promise
     const { title, outputLang, corrections } = await loadStepInput(context, article);
     const { points } = await loadStepResult(context, "summary");
     const existingTagNames = await listExistingTagNames(context, outputLang);
-    const tagNames = await suggestTags(context, { title, outputLang, corrections, points, existingTagNames });
+    const tags = await suggestTags(context, { title, outputLang, corrections, points, existingTagNames });
     await context.completeStep(async (transaction) => {
-        await saveJobResult(transaction, context.job.id, "tagNames", tagNames);
+        await saveJobResult(transaction, context.job.id, "tags", tags);
         return { step: "link" };
     });
 }
@@ -31,7 +31,7 @@ async function listExistingTagNames({ database }: JobContext, outputLang: Langua
 }
 
 /** Unusable tags must not cost the article its summary and its concepts. */
-async function suggestTags(context: JobContext, request: TagRequest): Promise<string[]> {
+async function suggestTags(context: JobContext, request: TagRequest): Promise<ProposedTag[]> {
     try {
         return await context.runModelCall((systemAI, signal) => systemAI.suggestTags(request, signal));
     } catch (error) {

@@ -41,19 +41,22 @@ const MEMBERSHIP_SCHEMA = `
 `;
 
 export const TAG_SCHEMA = `
-    -- nameKey and articleCount are device-local.
+    -- nameKey, englishNameKey and articleCount are device-local.
     CREATE TABLE tags (
         id TEXT PRIMARY KEY,
         updatedAt INTEGER NOT NULL,
         userUpdatedAt INTEGER NOT NULL,
         name TEXT NOT NULL,
+        englishName TEXT,
         formerNames TEXT NOT NULL,
         hidden INTEGER NOT NULL,
         mergedInto TEXT,
         nameKey TEXT NOT NULL DEFAULT '',
+        englishNameKey TEXT,
         articleCount INTEGER NOT NULL DEFAULT 0
     ) STRICT;
     CREATE INDEX tagsByNameKey ON tags (nameKey);
+    CREATE INDEX tagsByEnglishNameKey ON tags (englishNameKey);
     CREATE INDEX tagsByMergeTarget ON tags (mergedInto) WHERE mergedInto IS NOT NULL;
     CREATE INDEX tagsByArticleCount ON tags (hidden, articleCount DESC, nameKey) WHERE mergedInto IS NULL;
 

@@ -5,7 +5,7 @@ export type NameKind = "title" | "englishTitle" | "alias";
 
 export type ConceptNameKey = { nameKey: string; kind: NameKind };
 
-type NameMatch = ConceptNameKey & Pick<Concept, "id" | "title" | "lang" | "hidden">;
+export type NameMatch = ConceptNameKey & Pick<Concept, "id" | "title" | "englishTitle" | "lang" | "hidden">;
 
 /** Replaces the keys under which a concept is found. */
 export async function replaceConceptNames(
@@ -24,7 +24,8 @@ export async function replaceConceptNames(
 /** Returns each name with one of `nameKeys`, hidden concepts included, oldest concept first. */
 export async function listNameMatches(queryable: Queryable, nameKeys: string[]): Promise<NameMatch[]> {
     const rows = await queryable.selectRows<Omit<NameMatch, "hidden"> & { hidden: number }>(
-        `SELECT nameKey, kind, id, title, lang, hidden FROM conceptNames CROSS JOIN concepts ON id = conceptId
+        `SELECT nameKey, kind, id, title, englishTitle, lang, hidden
+         FROM conceptNames CROSS JOIN concepts ON id = conceptId
          WHERE nameKey IN (SELECT value FROM json_each(?)) ORDER BY createdAt, id`,
         [JSON.stringify(nameKeys)],
     );

@@ -1,6 +1,7 @@
 import { selectAliases } from "@/domain/concepts/conceptNames";
 import { updateConcept } from "@/domain/concepts/conceptRecords";
 import { getNameKey } from "@/domain/concepts/getNameKey";
+import { qualifyTitle } from "@/domain/concepts/homographs";
 import type { Concept, ConceptNames } from "@/models/concept";
 import type { Language } from "@/models/language";
 import { listNameMatches } from "@/storage/conceptNames";
@@ -15,6 +16,7 @@ const MAX_ALIAS_COUNT = 12;
 /**
  * Adds the names under which an article mentions `concept` to its aliases. A source in the generation language also
  * moves a concept of another language to that language and title, and a corrected only source retitles its concept.
+ * A qualified title loses its qualifier once no homograph has the plain title.
  */
 export async function adoptProposedNames(
     transaction: Transaction,
@@ -26,7 +28,9 @@ export async function adoptProposedNames(
     const adoptsTitle =
         outputLang === generationLang &&
         canRetitle(concept, proposal) &&
-        (outputLang !== concept.lang || (await isCorrectedOnlySource(transaction, concept.id, articleId)));
+        (outputLang !== concept.lang ||
+            concept.title === qualifyTitle(proposal.title, outputLang) ||
+            (await isCorrectedOnlySource(transaction, concept.id, articleId)));
     const unusedNames = await selectUnusedNames(transaction, concept.id, [proposal.title, ...proposal.aliases]);
     const title = adoptsTitle && unusedNames.includes(proposal.title) ? proposal.title : concept.title;
     const retainedAliases = selectAliases(title, [concept.title, ...concept.aliases]);

@@ -70,6 +70,7 @@ test.each([
     ["Spring tide", "tide"],
     ["Tide", "spring tides"],
     ["Generative AI", "AI"],
+    ["Nikola Tesla", "Tesla"],
     ["Wärmepumpe", "Pumpe"],
     ["深層学習", "学習"],
 ])("%s does not get the broader or narrower alias %s", (title, alias) => {

@@ -1,4 +1,5 @@
 import { listNameKeys } from "@/domain/concepts/conceptNames";
+import { isHomograph } from "@/domain/concepts/homographs";
 import type { Concept, ConceptNames } from "@/models/concept";
 import type { Language } from "@/models/language";
 import { listNameMatches, type ConceptNameKey, type NameKind } from "@/storage/conceptNames";
@@ -7,8 +8,7 @@ import type { Queryable } from "@/storage/database";
 
 type MatchRule = { proposedKind: NameKind; existingKind: NameKind; requiresSameLanguage?: boolean };
 
-// In order of precedence. Equal English titles outrank a title that is equal only across languages, because German
-// "Gift" is "Poison". Two equal aliases are not a match.
+// In order of precedence. Two equal aliases are not a match.
 const MATCH_RULES: MatchRule[] = [
     { proposedKind: "title", existingKind: "title", requiresSameLanguage: true },
     { proposedKind: "englishTitle", existingKind: "englishTitle" },
@@ -28,10 +28,11 @@ export async function findMatchingConcept(
     lang: Language,
 ): Promise<Concept | null> {
     const proposedKeys = listNameKeys(names);
-    const candidates = await listNameMatches(
+    const matches = await listNameMatches(
         queryable,
         proposedKeys.map(({ nameKey }) => nameKey),
     );
+    const candidates = matches.filter((match) => !isHomograph(names, lang, match));
     for (const rule of MATCH_RULES) {
         const match = candidates
             .filter((candidate) => !rule.requiresSameLanguage || candidate.lang === lang)

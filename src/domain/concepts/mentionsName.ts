@@ -22,6 +22,11 @@ export function mentionsName(text: string, name: string): boolean {
     return nameWords.length > 0 && nameWords.every((nameWord) => containsWord(textWords, nameWord));
 }
 
+/** Returns true when one name is part of the other, as with "Tide" and "Spring tide". */
+export function isBroaderOrNarrower(firstName: string, secondName: string): boolean {
+    return mentionsName(firstName, secondName) || mentionsName(secondName, firstName);
+}
+
 /** Returns the folded words of `name` without articles, prepositions and conjunctions. */
 export function listContentWords(name: string): string[] {
     return splitWords(name).filter((word) => !FUNCTION_WORDS.has(word));

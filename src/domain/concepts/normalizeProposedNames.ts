@@ -1,6 +1,6 @@
 import { selectAliases } from "@/domain/concepts/conceptNames";
 import { splitNameUnits } from "@/domain/concepts/getNameKey";
-import { mentionsName } from "@/domain/concepts/mentionsName";
+import { isBroaderOrNarrower } from "@/domain/concepts/mentionsName";
 import { normalizeText } from "@/domain/validateText";
 import type { ConceptNames } from "@/models/concept";
 import { LIMITS } from "@/models/limits";
@@ -22,17 +22,13 @@ export function normalizeProposedNames(proposed: ConceptNames): ConceptNames | n
         return null;
     }
     const [englishTitle = title] = parseName(proposed.englishTitle);
+    // As an alias of "Spring tide", "tide" would join two subjects, and the user cannot split a concept.
     const synonyms = proposed.aliases.flatMap(parseName).filter((alias) => !isBroaderOrNarrower(alias, title));
     return {
         title: title.replace(LOWER_CASE_INITIAL, (initial) => initial.toUpperCase()),
         englishTitle,
         aliases: selectAliases(title, [...titleAliases, ...synonyms]),
     };
-}
-
-/** As an alias of "Spring tide", "tide" would join two subjects, and the user cannot split a concept. */
-function isBroaderOrNarrower(alias: string, title: string): boolean {
-    return mentionsName(title, alias) || mentionsName(alias, title);
 }
 
 /** Returns two names for "Arithmetic Logic Unit (ALU)", one for "Mercury (planet)", and none for unusable input. */

@@ -2,6 +2,8 @@ import { adoptProposedNames } from "@/domain/concepts/adoptProposedNames";
 import { isCurated, listCitedArticleIds } from "@/domain/concepts/conceptContent";
 import { insertConcept } from "@/domain/concepts/conceptRecords";
 import { findMatchingConcept } from "@/domain/concepts/findMatchingConcept";
+import { getNameKey } from "@/domain/concepts/getNameKey";
+import { qualifyTitle } from "@/domain/concepts/homographs";
 import { normalizeProposedNames } from "@/domain/concepts/normalizeProposedNames";
 import { relocateExcerpt } from "@/domain/concepts/relocateExcerpt";
 import { requestRefresh } from "@/domain/concepts/requestRefresh";
@@ -12,6 +14,7 @@ import type { Concept, ConceptProposal, ConceptSource, LocatedExcerpt } from "@/
 import type { Priority } from "@/models/job";
 import type { Language } from "@/models/language";
 import type { ConceptPair } from "@/storage/conceptLinks";
+import { listNameMatches } from "@/storage/conceptNames";
 import { findConceptById } from "@/storage/concepts";
 import { hasSources, listSourcesByArticle } from "@/storage/conceptSources";
 import type { Queryable, Transaction } from "@/storage/database";
@@ -67,6 +70,11 @@ async function resolveProposal(
         return adoptProposedNames(transaction, concept, proposal, source);
     }
     const { title, englishTitle, aliases } = proposal;
+    // Title keys are unique, and a concept that has the title without matching is a homograph.
+    const homographs = await listNameMatches(transaction, [getNameKey(title)]);
+    if (homographs.some(({ kind }) => kind === "title")) {
+        return resolveProposal(transaction, { ...proposal, title: qualifyTitle(title, source.outputLang) }, source);
+    }
     return insertConcept(transaction, { title, englishTitle, aliases, lang: source.outputLang });
 }
 

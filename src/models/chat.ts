@@ -79,6 +79,9 @@ export type ChatThreadDetail = Pick<ChatThread, "id" | "title"> & { turns: ChatT
 /** A verbatim substring of an article, retrieved for a question. */
 export type Excerpt = { articleId: string; articleTitle: string; text: string };
 
+/** `languageTag` is the BCP 47 tag of the language of `text`, or null when detection was not conclusive. */
+export type RetrievedExcerpt = Excerpt & { languageTag: string | null };
+
 export type AnswerActivity = {
     questionId: string;
     /** "saved" lets a screen keep showing the progress until it has reloaded the thread. */

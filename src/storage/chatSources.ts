@@ -1,10 +1,15 @@
-import type { ArticleTitles, Excerpt } from "@/models/chat";
+import type { ArticleTitles, RetrievedExcerpt } from "@/models/chat";
 import type { Queryable } from "@/storage/database";
 
 /** Returns the excerpts of a concept's newest sources. */
-export function listConceptExcerpts(queryable: Queryable, conceptId: string, limit: number): Promise<Excerpt[]> {
+export function listConceptExcerpts(
+    queryable: Queryable,
+    conceptId: string,
+    limit: number,
+): Promise<RetrievedExcerpt[]> {
     return queryable.selectRows(
-        `SELECT articleId, title AS articleTitle, excerpt AS text
+        `SELECT articleId, title AS articleTitle, excerpt AS text,
+                iif(translatedText IS NULL, originalLang, outputLang) AS languageTag
          FROM conceptSources CROSS JOIN articles ON articles.id = articleId
          WHERE conceptId = ? ORDER BY ordinal DESC LIMIT ?`,
         [conceptId, limit],

@@ -1,4 +1,4 @@
-import type { Excerpt } from "@/models/chat";
+import type { RetrievedExcerpt } from "@/models/chat";
 import type { Queryable } from "@/storage/database";
 import { PASSAGE_ID_STRIDE } from "@/storage/passages";
 
@@ -65,9 +65,9 @@ export function rankPassages(queryable: Queryable, matchExpression: string, limi
 }
 
 /** Reads the text of each passage from its article, in the order of `passageIds`. */
-export function readPassages(queryable: Queryable, passageIds: number[]): Promise<Excerpt[]> {
+export function readPassages(queryable: Queryable, passageIds: number[]): Promise<RetrievedExcerpt[]> {
     return queryable.selectRows(
-        `SELECT articleId, title AS articleTitle,
+        `SELECT articleId, title AS articleTitle, iif(isTranslation, outputLang, originalLang) AS languageTag,
                 substr(iif(isTranslation, ifnull(translatedText, ''), originalText), codePointOffset + 1, codePointCount)
                     AS text
          FROM json_each(?) AS requested

@@ -184,6 +184,16 @@ describe("the answer", () => {
         expect((await chat.askAndWait(QUESTION)).answer?.text).toBe("Read tides[0] first.");
     });
 
+    test("does not show a number that its source lacks as sourced", async () => {
+        const text = "The Moon causes 70% of the tides.";
+        const chat = await createChat({ tasks: { answerQuestion: async () => [{ ...CITED_SEGMENT, text }] } });
+
+        expect((await chat.askAndWait(QUESTION)).answer).toMatchObject({
+            segments: [{ text, general: true }],
+            citations: [],
+        });
+    });
+
     test("cites nothing in a general knowledge segment", async () => {
         const chat = await createChat({ tasks: { answerQuestion: async () => [{ ...CITED_SEGMENT, general: true }] } });
 

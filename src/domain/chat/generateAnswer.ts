@@ -6,12 +6,13 @@ import { groupTurns } from "@/domain/chat/groupTurns";
 import { numberCitations } from "@/domain/chat/numberCitations";
 import { requestAnswerSegments } from "@/domain/chat/requestAnswerSegments";
 import { retrieveExcerpts } from "@/domain/chat/retrieval/retrieveExcerpts";
+import { verifyCitations } from "@/domain/chat/verifyCitations";
+import type { Correction } from "@/models/article";
 import type { ChatMessage, ChatTurn, Excerpt, MessageContent } from "@/models/chat";
 import type { AnswerRequest } from "@/models/systemAI";
 import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
 import { listChatMessages } from "@/storage/chatMessages";
 import { listCorrections } from "@/storage/corrections";
-import type { Queryable } from "@/storage/database";
 import { getSettings } from "@/storage/settings";
 
 const MAX_RECENT_TURN_COUNT = 3;
@@ -25,20 +26,24 @@ export async function generateAnswer(context: AnswerContext, question: ChatMessa
 
     const questions = [...earlierTurns.map((turn) => turn.question.text), question.text];
     const excerpts = await retrieveExcerpts(database, await buildRetrievalQueries(context, questions, generationLang));
+    const articleIds = excerpts.map((excerpt) => excerpt.articleId);
+    const corrections = await listCorrections(database, articleIds);
     const request = fitAnswerRequest(
         {
             question: question.text,
             outputLang: generationLang,
             recentTurns: listRecentMessages(earlierTurns),
-            excerpts: await attachCorrections(database, excerpts),
+            excerpts: attachCorrections(excerpts, corrections),
         },
         TOKEN_BUDGETS.answerQuestion.inputTokenLimit,
     );
-    context.reportExcerpts(excerpts.slice(0, request.excerpts.length));
+    const suppliedExcerpts = excerpts.slice(0, request.excerpts.length);
+    context.reportExcerpts(suppliedExcerpts);
 
     const segments = await context.runModelCall((systemAI, signal) => requestAnswerSegments(systemAI, request, signal));
+    const verifiedSegments = verifyCitations(segments, { ...request, excerpts: suppliedExcerpts, corrections });
     return {
-        ...numberCitations(segments, excerpts),
+        ...numberCitations(verifiedSegments, excerpts),
         text: segments
             .map(({ text }) => text + getSentenceSeparator(text))
             .join("")
@@ -56,9 +61,8 @@ function listRecentMessages(turns: ChatTurn[]): AnswerRequest["recentTurns"] {
 }
 
 /** An article's corrections go with its best excerpt, which is the last of its excerpts to be dropped. */
-async function attachCorrections(queryable: Queryable, excerpts: Excerpt[]): Promise<AnswerRequest["excerpts"]> {
+function attachCorrections(excerpts: Excerpt[], corrections: Correction[]): AnswerRequest["excerpts"] {
     const articleIds = excerpts.map((excerpt) => excerpt.articleId);
-    const corrections = await listCorrections(queryable, articleIds);
     return excerpts.map(({ articleTitle, text }, index) => ({
         articleTitle,
         text,

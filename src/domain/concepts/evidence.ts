@@ -1,11 +1,11 @@
+import type { SuppliedExcerpt } from "@/domain/ai/citationChecks";
 import { countListTokens } from "@/domain/ai/countListTokens";
 import type { Correction } from "@/models/article";
 import type { KeyPoint, SourceWithArticle } from "@/models/concept";
 import type { Language } from "@/models/language";
-import type { ModelExcerpt } from "@/models/systemAI";
 
 /** One numbered item of a `summarizeConcept` request: a source's excerpt, or a key point of an earlier batch. */
-export type Evidence = ModelExcerpt & { lang: Language | null; articleIds: string[]; correctionIds: string[] };
+export type Evidence = SuppliedExcerpt & { articleIds: string[]; correctionIds: string[] };
 
 /** Returns the excerpt of `source` with those of `corrections` that belong to its article. */
 export function createSourceEvidence(source: SourceWithArticle, corrections: Correction[]): Evidence {

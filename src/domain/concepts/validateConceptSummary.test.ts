@@ -36,6 +36,22 @@ test.each([
     expect(validateConceptSummary({ summary: "", keyPoints }, evidence, SUBJECT).keyPoints).toHaveLength(1);
 });
 
+test.each([
+    [0, 0],
+    [2, 1],
+])("a paraphrase of excerpt 2 that cites excerpt %i leaves %i points", (excerptIndex, expectedPointCount) => {
+    const text = "Silt built up in the estuary, and plaice disappeared.";
+    const evidence: Evidence[] = [
+        ...EVIDENCE,
+        { text, corrections: [], lang: "en", articleIds: ["c"], correctionIds: [] },
+    ];
+    const keyPoints = [{ text: "Plaice left an estuary that had filled with silt.", excerptIndexes: [excerptIndex] }];
+
+    const result = validateConceptSummary({ summary: "", keyPoints }, evidence, SUBJECT);
+
+    expect(result.keyPoints).toHaveLength(expectedPointCount);
+});
+
 test("removes the excerpt numbers that the model wrote into its text", () => {
     const keyPoints = [{ text: "It opened in 1966 [1].", excerptIndexes: [0] }];
 

@@ -6,7 +6,7 @@ import {
 } from "@/domain/chat/retrieval/extractKeywords";
 import { retrievePassageIds } from "@/domain/chat/retrieval/retrievePassageIds";
 import { findMentionedConcepts } from "@/domain/concepts/findMentionedConcepts";
-import type { Excerpt } from "@/models/chat";
+import type { RetrievedExcerpt } from "@/models/chat";
 import { listConceptExcerpts } from "@/storage/chatSources";
 import type { Queryable } from "@/storage/database";
 import { readPassages } from "@/storage/passageSearch";
@@ -21,23 +21,23 @@ const SOURCE_CANDIDATE_COUNT = 20;
 const RESERVED_CONCEPT_EXCERPT_COUNT = 3;
 
 /** Returns the best excerpts by keyword and concept match. `queries` are wordings of one question. */
-export async function retrieveExcerpts(queryable: Queryable, queries: string[]): Promise<Excerpt[]> {
+export async function retrieveExcerpts(queryable: Queryable, queries: string[]): Promise<RetrievedExcerpt[]> {
     const passages = await retrievePassages(queryable, queries);
     const conceptExcerpts = await retrieveConceptExcerpts(queryable, queries);
     const leadingPassages = passages.slice(0, MAX_EXCERPT_COUNT - RESERVED_CONCEPT_EXCERPT_COUNT);
     return removeOverlaps([...leadingPassages, ...conceptExcerpts, ...passages]).slice(0, MAX_EXCERPT_COUNT);
 }
 
-async function retrievePassages(queryable: Queryable, queries: string[]): Promise<Excerpt[]> {
+async function retrievePassages(queryable: Queryable, queries: string[]): Promise<RetrievedExcerpt[]> {
     const rankings = await Promise.all(queries.map((query) => retrievePassageIds(queryable, query)));
     const passages = await readPassages(queryable, [...new Set(interleaveLists(rankings))].slice(0, MAX_EXCERPT_COUNT));
     return passages.map((passage) => ({ ...passage, text: passage.text.trim() })).filter(({ text }) => text !== "");
 }
 
-async function retrieveConceptExcerpts(queryable: Queryable, queries: string[]): Promise<Excerpt[]> {
+async function retrieveConceptExcerpts(queryable: Queryable, queries: string[]): Promise<RetrievedExcerpt[]> {
     const keywords = queries.flatMap(extractKeywords);
 
-    async function rankConceptExcerpts(conceptId: string): Promise<Excerpt[]> {
+    async function rankConceptExcerpts(conceptId: string): Promise<RetrievedExcerpt[]> {
         const excerpts = await listConceptExcerpts(queryable, conceptId, SOURCE_CANDIDATE_COUNT);
         return excerpts
             .map((excerpt) => ({ excerpt, weight: getMatchedWeight(keywords, tokenizeText(excerpt.text).join(" ")) }))
@@ -52,8 +52,8 @@ async function retrieveConceptExcerpts(queryable: Queryable, queries: string[]):
 }
 
 /** Drops each excerpt that contains, or is contained in, an earlier excerpt of the same article. */
-function removeOverlaps(excerpts: Excerpt[]): Excerpt[] {
-    const keptExcerpts: Excerpt[] = [];
+function removeOverlaps(excerpts: RetrievedExcerpt[]): RetrievedExcerpt[] {
+    const keptExcerpts: RetrievedExcerpt[] = [];
     for (const excerpt of excerpts) {
         const isOverlapping = keptExcerpts.some(
             ({ articleId, text }) =>

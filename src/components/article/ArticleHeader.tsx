@@ -35,7 +35,7 @@ export function ArticleHeader({ article, actions }: ArticlePartProps): ReactNode
             <ArticleStatusNotice article={article} actions={actions} />
             <ArticleAttachment article={article} />
             <ArticleKeyPoints article={article} actions={actions} />
-            <CorrectionList corrections={article.corrections} />
+            <CorrectionList corrections={article.corrections} hasPendingWork={article.hasPendingWork} />
             <ConceptChips label={t("article.concepts")} concepts={concepts} icon="book-outline" />
             {article.originalText !== "" && (
                 <View className="items-center">

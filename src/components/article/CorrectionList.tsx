@@ -10,8 +10,10 @@ import { useToast } from "@/components/ui/useToast";
 import type { Correction } from "@/models/article";
 import { useAddCorrectionMutation, useRemoveCorrectionMutation } from "@/store/articleApi";
 
-/** The reader's corrections of an article, each "Waiting" or "Applied". Removing one offers Undo. */
-export function CorrectionList({ corrections }: { corrections: Correction[] }): ReactNode {
+type CorrectionListProps = { corrections: Correction[]; hasPendingWork: boolean };
+
+/** The reader's corrections of an article, each with its status. Removing one offers Undo. */
+export function CorrectionList({ corrections, hasPendingWork }: CorrectionListProps): ReactNode {
     const { t } = useTranslation();
     const { reportResult } = useToast();
     const [addCorrection] = useAddCorrectionMutation();
@@ -34,11 +36,7 @@ export function CorrectionList({ corrections }: { corrections: Correction[] }): 
                         <AppText selectable variant="callout">
                             {correction.text}
                         </AppText>
-                        {correction.applied ? (
-                            <StatusPill tone="success" icon="checkmark" label={t("article.corrections.applied")} />
-                        ) : (
-                            <StatusPill tone="warning" icon="time-outline" label={t("article.corrections.waiting")} />
-                        )}
+                        <CorrectionStatus isApplied={correction.applied} hasPendingWork={hasPendingWork} />
                     </View>
                     <IconButton
                         icon="trash-outline"
@@ -51,4 +49,15 @@ export function CorrectionList({ corrections }: { corrections: Correction[] }): 
             ))}
         </CardRowGroup>
     );
+}
+
+function CorrectionStatus({ isApplied, hasPendingWork }: { isApplied: boolean; hasPendingWork: boolean }): ReactNode {
+    const { t } = useTranslation();
+    if (isApplied) {
+        return <StatusPill tone="success" icon="checkmark" label={t("article.corrections.applied")} />;
+    }
+    if (hasPendingWork) {
+        return <StatusPill tone="warning" icon="time-outline" label={t("article.corrections.waiting")} />;
+    }
+    return <StatusPill tone="danger" icon="alert-circle-outline" label={t("article.corrections.notApplied")} />;
 }

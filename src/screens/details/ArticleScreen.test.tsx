@@ -2,6 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { addCorrection } from "@/domain/articles/addCorrection";
 import { deleteArticle } from "@/domain/articles/deleteArticle";
+import { deleteFailedJobs } from "@/domain/pipeline/failedJobs";
+import { ModelError } from "@/models/errors";
 import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestServices } from "@test/createTestServices";
 import { createFakeSystemAI } from "@test/fakeSystemAI";
@@ -115,6 +117,20 @@ test("keeps a typed correction when the user declines to discard it", async () =
     await pressControl("Keep editing");
 
     expect(await screen.findByLabelText("Your correction")).toHaveDisplayValue("The year is 1989");
+});
+
+test("shows a correction as not applied after its failed job was deleted", async () => {
+    const services = createTestServices();
+    const app = await startTestApp(services);
+    const articleId = await saveProcessedArticle(app, TIDE_TEXT);
+    services.systemAI.tasks.extractConcepts = () => Promise.reject(new ModelError("refused", "Guardrail violation"));
+    await addCorrection(app.database, articleId, "The Sun matters too");
+    await app.worker.waitUntilIdle();
+
+    await deleteFailedJobs(app.database);
+    await renderApp(services, `article/${articleId}`);
+
+    expect(await screen.findByText("Not applied")).toBeOnTheScreen();
 });
 
 test("keeps the current key points while a correction is waiting", async () => {

@@ -118,3 +118,8 @@ div:has(> input[role="switch"]:checked) > div:nth-child(2) {
 div:has(> [data-testid="toast-container"], > div > [data-testid="toast-container"]) {
     pointer-events: none;
 }
+
+/* react-native-web ignores an inline pointerEvents of "box-none", so the toast's wrappers would block the tab bar. */
+#app-frame [style*="position: fixed"]:has([role="alert"]) {
+    pointer-events: none;
+}

@@ -9,7 +9,7 @@ test.use({ viewport: DESKTOP_VIEWPORT });
 // The first launch sets the generation language to English. Only the interface follows the device into German.
 test.beforeEach(async ({ page, openPreview }) => {
     await openPreview("/library", { scenario: "empty", deviceLanguage: "en-US" });
-    await selectDeveloperOption(page, "de-DE");
+    await selectDeveloperOption(page, "Device language", "de-DE");
 });
 
 test("switches the generation language with one tap on the banner", async ({ page }) => {

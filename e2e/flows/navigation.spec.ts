@@ -34,15 +34,15 @@ test("keeps the Library's scroll position when a row is added above it", async (
 
 test("keeps the Library's scroll position when a row is updated", async ({ page, openPreview }) => {
     await page.setViewportSize(DESKTOP_VIEWPORT);
-    await openPreview("/article/superblocks", { aiAvailability: "notEnabled" });
+    await openPreview("/article/superblocks", { modelState: "stalled" });
     await getButton(page, "More actions").click();
     await getButton(page, "Reprocess").click();
     await getButton(page, "Back").click();
     const articleRow = getButton(page, /^What Barcelona did with its crossroads/);
-    await scrollToElement(articleRow.filter({ hasText: "Paused" }));
+    await scrollToElement(articleRow.filter({ hasNotText: "Organized" }));
     const initialOffset = await getViewportOffset(articleRow);
 
-    await selectDeveloperOption(page, "available");
+    await selectDeveloperOption(page, "Model calls", "normal");
 
     await expect(articleRow).toContainText("Organized");
     await expect.poll(() => getViewportOffset(articleRow)).toBe(initialOffset);
@@ -98,4 +98,5 @@ test("keeps the tab bar tappable while a toast is shown", async ({ page, openPre
 
     await expect(getHeading(page, "Library")).toBeVisible();
     await expect(page.getByRole("alert")).toContainText("“Deep sleep” is hidden");
+    await getButton(page, "Undo").click({ trial: true });
 });

@@ -9,8 +9,8 @@ export async function openTab(page: Page, name: "Library" | "Knowledge" | "Chat"
 }
 
 /** Requires `DESKTOP_VIEWPORT`. */
-export async function selectDeveloperOption(page: Page, value: string): Promise<void> {
-    await page.getByRole("complementary").getByRole("radio", { name: value, exact: true }).click();
+export async function selectDeveloperOption(page: Page, label: string, value: string): Promise<void> {
+    await page.getByRole("radiogroup", { name: label }).getByRole("radio", { name: value, exact: true }).click();
 }
 
 export async function closeSheet(page: Page): Promise<void> {

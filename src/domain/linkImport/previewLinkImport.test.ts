@@ -92,6 +92,12 @@ test("reads a plain list whose lines end with a comma", async () => {
     expect(links).toMatchObject([{ url: "https://example.com/a" }, { url: "https://example.com/b" }]);
 });
 
+test("reads an exported link that has an unescaped space", async () => {
+    const { links } = await previewFile("title,url\nTides,https://example.com/Tide tables.pdf");
+
+    expect(links).toMatchObject([{ url: "https://example.com/Tide%20tables.pdf" }]);
+});
+
 test("skips a link that is already saved", async () => {
     await insertTestArticle(database, { normalizedUrl: "https://example.com/t" });
 

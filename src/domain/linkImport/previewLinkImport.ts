@@ -72,7 +72,9 @@ function checkLimits(linkCount: number, rowCount: number): void {
 }
 
 function validateRow(row: LinkRow): ImportedLink | null {
-    const url = row.url.length <= LIMITS.urlCharacters ? parseWebUrl(row.url) : null;
+    // Some exports leave the spaces of a file name unescaped.
+    const escapedUrl = row.url.startsWith("http") ? row.url.trim().replaceAll(" ", "%20") : row.url;
+    const url = escapedUrl.length <= LIMITS.urlCharacters ? parseWebUrl(escapedUrl) : null;
     if (url === null) {
         return null;
     }

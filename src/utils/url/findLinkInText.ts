@@ -1,3 +1,4 @@
+import { hasWords } from "@/utils/text/hasWords";
 import { findUrls } from "@/utils/url/findUrls";
 import { parseWebUrl } from "@/utils/url/parseWebUrl";
 
@@ -19,7 +20,7 @@ export function findLinkInText(text: string): { url: string; title: string } | n
     const url = parseWebUrl(text.slice(range.start, range.end));
     const [title = "", ...otherCaptions] = [text.slice(0, range.start), text.slice(range.end)]
         .map((caption) => caption.replace(LEADING_SEPARATORS, "").replace(TRAILING_SEPARATORS, ""))
-        .filter((caption) => /[\p{L}\p{N}]/u.test(caption) && !ATTRIBUTION.test(caption));
+        .filter((caption) => hasWords(caption) && !ATTRIBUTION.test(caption));
     if (url === null || otherCaptions.length > 0 || title.includes("\n")) {
         return null;
     }

@@ -4,7 +4,7 @@ import type { TextRange } from "@/utils/text/parseBlocks";
 const URL_CANDIDATE =
     /(?:https?:\/\/|\bwww\.)[^\s<>"“”「」『』【】《》（）、。，！？\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFFFC]+/gi;
 const SENTENCE_PUNCTUATION = ".,;:!?'’»…";
-const LIST_PUNCTUATION = ",;";
+const LIST_SEPARATOR = /[,;]$/;
 const OPENING_BRACKETS: Record<string, string> = { ")": "(", "]": "[" };
 
 /** Returns the range of each link in `text` that starts with a scheme or "www.", without the punctuation after it. */
@@ -12,14 +12,14 @@ export function findUrls(text: string): TextRange[] {
     const lines = new Set(text.split("\n").map((line) => line.trim()));
     return [...text.matchAll(URL_CANDIDATE)].map(({ 0: candidate, index }) => {
         // A link on a line of its own ends no sentence, so the period of "/wiki/Apple_Inc." belongs to it.
-        const punctuation = lines.has(candidate) ? LIST_PUNCTUATION : SENTENCE_PUNCTUATION;
-        return { start: index, end: index + getUrlLength(candidate, punctuation) };
+        const length = lines.has(candidate) ? candidate.replace(LIST_SEPARATOR, "").length : getUrlLength(candidate);
+        return { start: index, end: index + length };
     });
 }
 
-function getUrlLength(candidate: string, punctuation: string): number {
+function getUrlLength(candidate: string): number {
     let length = getBalancedLength(candidate);
-    while (punctuation.includes(candidate.charAt(length - 1))) {
+    while (SENTENCE_PUNCTUATION.includes(candidate.charAt(length - 1))) {
         length -= 1;
     }
     return length;

@@ -1,4 +1,5 @@
-const WEB_SCHEME = /^https?:\/\//i;
+import { WEB_SCHEME } from "@/utils/url/parseWebUrl";
+
 const PERCENT_ESCAPE = /%[0-9a-f]{2}/gi;
 const UNRESERVED_CHARACTER = /[\w.~-]/;
 /** A single-page app selects its page by a fragment such as "#/posts/1" or "#!/posts/1". */

@@ -1,4 +1,4 @@
-const WEB_SCHEME = /^https?:\/\//i;
+export const WEB_SCHEME = /^https?:\/\//i;
 const BARE_HOST = /^[\p{L}\p{N}][\p{L}\p{N}.-]{0,252}\.\p{L}{2,63}(?::\d+)?(?:[/?#]|$)/u;
 
 /** Returns `input` as an absolute HTTP(S) URL, or null when it is anything else. A bare host gets "https://". */

@@ -44,6 +44,7 @@ describe("findLinkInText", () => {
     test.each([
         ["https://example.com/Tide_(sea)", "https://example.com/Tide_(sea)"],
         ["Tides (https://example.com/Tide_(sea))", "https://example.com/Tide_(sea)"],
+        ["https://example.com/1)tides", "https://example.com/1)tides"],
         ["https://example.com/Washington,_D.C.", "https://example.com/Washington,_D.C."],
         ["\u200Ehttps://example.com/t\uFFFC", "https://example.com/t"],
     ])("finds the end of the link in %j", (text, expected) => {

@@ -4,8 +4,9 @@ import path from "node:path";
 
 import { BYTES_PER_MEGABYTE } from "@/models/limits";
 
-import { PROJECT_DIRECTORY, runExpoTool } from "./checks/runExpoTool";
-import { withTemporaryDirectory } from "./checks/withTemporaryDirectory";
+import { sumValues } from "@/utils/lists/sumValues";
+import { PROJECT_DIRECTORY, runExpoTool } from "./support/runExpoTool";
+import { withTemporaryDirectory } from "./support/withTemporaryDirectory";
 
 // Exports the production bundles, fails when one contains development code, and prints their sizes.
 
@@ -30,7 +31,7 @@ function formatTotalSize(directory: string, relativePaths: string[]): string {
     const byteCounts = [...new Set(relativePaths)].map(
         (relativePath) => statSync(path.join(directory, relativePath)).size,
     );
-    return `${(byteCounts.reduce((sum, byteCount) => sum + byteCount, 0) / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
+    return `${(sumValues(byteCounts) / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
 
 withTemporaryDirectory((outputDirectory) => {

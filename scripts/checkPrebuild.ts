@@ -3,8 +3,8 @@ import path from "node:path";
 
 import { ANDROID_PROJECT_CHECKS } from "./checks/androidProjectChecks";
 import { IOS_PROJECT_CHECKS, TEST_IDENTIFIERS } from "./checks/iosProjectChecks";
-import { PROJECT_DIRECTORY, runExpoTool } from "./checks/runExpoTool";
-import { withTemporaryDirectory } from "./checks/withTemporaryDirectory";
+import { PROJECT_DIRECTORY, runExpoTool } from "./support/runExpoTool";
+import { withTemporaryDirectory } from "./support/withTemporaryDirectory";
 
 // Generates the native projects and asserts on them. It runs on a copy, because `--clean` deletes ios/ and android/.
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 
 import { TEST_IDENTIFIERS } from "./iosProjectChecks";
-import { runExpoTool } from "./runExpoTool";
+import { runExpoTool } from "../support/runExpoTool";
 
 const MANIFEST_PATH = "android/app/src/main/AndroidManifest.xml";
 

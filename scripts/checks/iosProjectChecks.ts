@@ -8,7 +8,7 @@ import plist from "@expo/plist";
 import { LANGUAGES } from "@/models/language";
 import { LIMITS } from "@/models/limits";
 
-import { runExpoTool } from "./runExpoTool";
+import { runExpoTool } from "../support/runExpoTool";
 
 /** Differ from the defaults, so that the checks prove that every other identifier is derived. */
 export const TEST_IDENTIFIERS = { APPLE_TEAM_ID: "ABCDE12345", BUNDLE_ID: "com.example.reader" };

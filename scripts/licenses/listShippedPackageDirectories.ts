@@ -1,7 +1,7 @@
-import { execFileSync } from "node:child_process";
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { PROJECT_DIRECTORY, runExpoTool } from "../support/runExpoTool";
+import { withTemporaryDirectory } from "../support/withTemporaryDirectory";
 
 const PACKAGE_DIRECTORY = /(node_modules\/(@[^/]+\/)?[^/]+\/)+/;
 
@@ -12,20 +12,14 @@ export function listShippedPackageDirectories(): string[] {
 
 /** Reads the source maps of the production bundles. */
 function listBundledPackageDirectories(): string[] {
-    const outputDirectory = mkdtempSync(join(tmpdir(), "tidefolio-licenses-"));
-    try {
-        execFileSync(
-            "npx",
-            ["expo", "export", "--source-maps", "--no-bytecode", "--no-minify", "--output-dir", outputDirectory],
-            { stdio: "inherit", env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
-        );
+    return withTemporaryDirectory((outputDirectory) => {
+        const options = ["--source-maps", "--no-bytecode", "--no-minify", "--output-dir", outputDirectory];
+        runExpoTool("expo", ["export", ...options], PROJECT_DIRECTORY);
         return readdirSync(outputDirectory, { recursive: true, encoding: "utf8" })
             .filter((filePath) => filePath.endsWith(".map"))
             .flatMap((filePath): string[] => JSON.parse(readFileSync(join(outputDirectory, filePath), "utf8")).sources)
             .flatMap((sourcePath) => PACKAGE_DIRECTORY.exec(sourcePath)?.[0].slice(0, -1) ?? []);
-    } finally {
-        rmSync(outputDirectory, { recursive: true, force: true });
-    }
+    });
 }
 
 /** Autolinking compiles every installed Expo module, even one whose JavaScript is never imported. */

@@ -21,9 +21,7 @@ export function validateText(input: string, characterLimit: number): string {
         throw new InputError(
             "textTooLong",
             `input has ${characterCount} characters, characterLimit is ${characterLimit}`,
-            {
-                details: { limit: characterLimit },
-            },
+            { details: { limit: characterLimit } },
         );
     }
     return text;

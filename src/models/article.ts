@@ -14,7 +14,7 @@ export const articleSchema = baseRecordSchema.extend({
     title: z.string(),
     /** The title before translation, or null when `title` is not a translation. */
     originalTitle: z.string().nullable(),
-    /** Extraction and summarization replace a "provisional" title. No step replaces a "user" title. */
+    /** Extraction and summarization replace a "provisional" or "generated" title. No step changes a "user" title. */
     titleOrigin: z.enum(["provisional", "source", "generated", "user"]),
     sourceUrl: z.string().nullable(),
     normalizedUrl: z.string().nullable(),
@@ -60,4 +60,9 @@ export type Correction = z.infer<typeof correctionSchema>;
 /** Returns the text that the article's summary and concept excerpts are taken from. */
 export function getOrganizedText(article: Pick<Article, "originalText" | "translatedText">): string {
     return article.translatedText ?? article.originalText;
+}
+
+/** Returns true when the title comes from neither the source nor the user, so that a pipeline step may replace it. */
+export function hasReplaceableTitle({ titleOrigin }: Pick<Article, "titleOrigin">): boolean {
+    return titleOrigin === "provisional" || titleOrigin === "generated";
 }

@@ -83,7 +83,7 @@ export function getJobSubjectId({ articleId, conceptId }: JobSubject): string {
     return subjectId;
 }
 
-/** Returns the priority with which the job continues: a long document must not hold up the user's other work. */
+/** Returns the priority with which the job continues: a long document must not delay the user's other work. */
 export function getDocumentPriority({ priority }: Job, isLongDocument: boolean): Priority {
     return isLongDocument && priority < PRIORITIES.longDocument ? PRIORITIES.longDocument : priority;
 }

@@ -1,6 +1,7 @@
 import type { ArticleTag, TagLabel } from "@/models/tag";
 import type { Queryable } from "@/storage/database";
 import { selectRecords } from "@/storage/records";
+import { selectValues } from "@/storage/selectValues";
 
 /** Returns the visible tags of an article in alphabetical order. */
 export function listArticleTags(queryable: Queryable, articleId: string): Promise<TagLabel[]> {
@@ -13,12 +14,12 @@ export function listArticleTags(queryable: Queryable, articleId: string): Promis
 }
 
 /** Returns the IDs of the articles that have the tag, newest article first. */
-export async function listArticleIdsByTag(queryable: Queryable, tagId: string, limit: number): Promise<string[]> {
-    const rows = await queryable.selectRows<{ articleId: string }>(
+export function listArticleIdsByTag(queryable: Queryable, tagId: string, limit: number): Promise<string[]> {
+    return selectValues(
+        queryable,
         "SELECT articleId FROM tagMemberships WHERE tagId = ? ORDER BY articleCreatedAt DESC, articleId DESC LIMIT ?",
         [tagId, limit],
     );
-    return rows.map((row) => row.articleId);
 }
 
 /** Returns every ArticleTag record of an article, including those of removed and hidden tags. */

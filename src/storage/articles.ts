@@ -2,6 +2,7 @@ import type { Article } from "@/models/article";
 import type { Language } from "@/models/language";
 import type { Queryable, Transaction } from "@/storage/database";
 import { findRecord } from "@/storage/records";
+import { selectCount } from "@/storage/selectValues";
 
 export type ArticleState = Pick<Article, "status" | "errorCode" | "outputLang" | "processingDeviceId">;
 
@@ -78,18 +79,13 @@ export async function saveRedirectUrl(
 }
 
 /** Returns the number of articles. Triggers maintain the count. */
-export async function countArticles(queryable: Queryable): Promise<number> {
-    const row = await queryable.selectFirstRow<{ articleCount: number | null }>(
-        "SELECT sum(articleCount) AS articleCount FROM articleCounts",
-    );
-    return row?.articleCount ?? 0;
+export function countArticles(queryable: Queryable): Promise<number> {
+    return selectCount(queryable, "SELECT sum(articleCount) FROM articleCounts");
 }
 
 /** Returns the number of "done" articles whose output is in another language than `language`. */
-export async function countDoneArticlesInOtherLanguages(queryable: Queryable, language: Language): Promise<number> {
-    const row = await queryable.selectFirstRow<{ articleCount: number | null }>(
-        "SELECT sum(articleCount) AS articleCount FROM articleCounts WHERE doneLang NOT IN ('', ?)",
-        [language],
-    );
-    return row?.articleCount ?? 0;
+export function countDoneArticlesInOtherLanguages(queryable: Queryable, language: Language): Promise<number> {
+    return selectCount(queryable, "SELECT sum(articleCount) FROM articleCounts WHERE doneLang NOT IN ('', ?)", [
+        language,
+    ]);
 }

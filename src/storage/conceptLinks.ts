@@ -1,6 +1,7 @@
 import type { ConceptLink, ConceptNames, ConceptWithSourceCount } from "@/models/concept";
 import type { Queryable } from "@/storage/database";
 import { selectRecords } from "@/storage/records";
+import { selectValues } from "@/storage/selectValues";
 
 /** Two concept IDs with `fromId` < `toId`. */
 export type ConceptPair = Pick<ConceptLink, "fromId" | "toId">;
@@ -31,16 +32,16 @@ export function listProposedLinks(
 }
 
 /** Returns the concepts that share at least `minSharedSourceCount` sources with `conceptId`. */
-export async function listOverlappingConceptIds(
+export function listOverlappingConceptIds(
     queryable: Queryable,
     conceptId: string,
     minSharedSourceCount: number,
 ): Promise<string[]> {
-    const rows = await queryable.selectRows<{ otherConceptId: string }>(
+    return selectValues(
+        queryable,
         "SELECT otherConceptId FROM conceptOverlaps WHERE conceptId = ? AND sharedSourceCount >= ?",
         [conceptId, minSharedSourceCount],
     );
-    return rows.map((row) => row.otherConceptId);
 }
 
 /** Returns the shared source count and the stored link of each distinct pair. */

@@ -1,6 +1,7 @@
 import type { Concept, ConceptReference, ConceptSource, SourceWithArticle } from "@/models/concept";
 import type { Queryable } from "@/storage/database";
 import { selectRecords } from "@/storage/records";
+import { selectCount } from "@/storage/selectValues";
 
 /** Returns the source records of a concept by ordinal. */
 export function listSourcesByConcept(queryable: Queryable, conceptId: string): Promise<ConceptSource[]> {
@@ -19,7 +20,7 @@ export async function listConceptIdsByArticle(queryable: Queryable, articleId: s
 }
 
 /** Returns the sources of a concept by ordinal. A source whose article has not been pulled yet is left out. */
-export async function listConceptSources(queryable: Queryable, conceptId: string): Promise<SourceWithArticle[]> {
+export async function listSourcesWithArticles(queryable: Queryable, conceptId: string): Promise<SourceWithArticle[]> {
     // typeof() reads only the row header, so the article text stays on disk.
     const rows = await queryable.selectRows<Omit<SourceWithArticle, "isTranslated"> & { isTranslated: number }>(
         `SELECT articleId, ordinal, excerpt, title, kind, sourceUrl, audioDurationSeconds, originalLang, outputLang,
@@ -67,13 +68,13 @@ export function listArticleConcepts(queryable: Queryable, articleId: string): Pr
 }
 
 /** Returns the number of visible concepts whose only source is `articleId`. */
-export async function countConceptsRemovedWithArticle(queryable: Queryable, articleId: string): Promise<number> {
-    const row = await queryable.selectFirstRow<{ conceptCount: number }>(
-        `SELECT count(*) AS conceptCount FROM conceptSources CROSS JOIN concepts ON concepts.id = conceptId
+export function countConceptsRemovedWithArticle(queryable: Queryable, articleId: string): Promise<number> {
+    return selectCount(
+        queryable,
+        `SELECT count(*) FROM conceptSources CROSS JOIN concepts ON concepts.id = conceptId
          WHERE articleId = ? AND isVisible = 1 AND sourceCount = 1`,
         [articleId],
     );
-    return row?.conceptCount ?? 0;
 }
 
 /** Returns true when an article that `deviceId` processes is a source of `concept` but not of its summary. */

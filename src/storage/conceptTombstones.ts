@@ -2,22 +2,23 @@ import type { ConceptSource } from "@/models/concept";
 import { getJoinRecordId } from "@/models/record";
 import type { Queryable } from "@/storage/database";
 import { selectRecords } from "@/storage/records";
+import { selectValues } from "@/storage/selectValues";
 
 const HIGHEST_CODE_POINT = "\u{10FFFF}";
 
 /** Returns those of `articleIds` that have a tombstone, or whose source record for `conceptId` has one. */
-export async function listRemovedArticleIds(
+export function listRemovedArticleIds(
     queryable: Queryable,
     conceptId: string,
     articleIds: string[],
 ): Promise<string[]> {
-    const rows = await queryable.selectRows<{ articleId: string }>(
+    return selectValues(
+        queryable,
         `SELECT value AS articleId FROM json_each(?)
          WHERE EXISTS (SELECT 1 FROM tombstones WHERE recordType = 'article' AND tombstones.id = value)
             OR EXISTS (SELECT 1 FROM tombstones WHERE recordType = 'conceptSource' AND tombstones.id = ? || value)`,
         [JSON.stringify(articleIds), getJoinRecordId(conceptId, "")],
     );
-    return rows.map((row) => row.articleId);
 }
 
 /** Returns true when a source record of `conceptId` has a tombstone. */

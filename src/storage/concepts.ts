@@ -1,6 +1,7 @@
 import type { Concept, ConceptWithSourceCount } from "@/models/concept";
 import type { Queryable } from "@/storage/database";
 import { findRecord, selectRecords } from "@/storage/records";
+import { selectCount, selectValues } from "@/storage/selectValues";
 
 /** Returns the concept with `conceptId`, also when it is hidden or merged. */
 export function findConceptById(queryable: Queryable, conceptId: string): Promise<Concept | null> {
@@ -29,16 +30,15 @@ export function listHiddenConcepts(queryable: Queryable): Promise<ConceptWithSou
 }
 
 /** Returns the number of concepts that the Knowledge tab lists. */
-export async function countVisibleConcepts(queryable: Queryable): Promise<number> {
-    const row = await queryable.selectFirstRow<{ visibleCount: number }>("SELECT visibleCount FROM conceptCounts");
-    return row?.visibleCount ?? 0;
+export function countVisibleConcepts(queryable: Queryable): Promise<number> {
+    return selectCount(queryable, "SELECT visibleCount FROM conceptCounts");
 }
 
 /** Returns those of `conceptIds` that exist and are not redirects. */
-export async function listUnmergedConceptIds(queryable: Queryable, conceptIds: string[]): Promise<string[]> {
-    const rows = await queryable.selectRows<{ id: string }>(
+export function listUnmergedConceptIds(queryable: Queryable, conceptIds: string[]): Promise<string[]> {
+    return selectValues(
+        queryable,
         "SELECT id FROM concepts WHERE id IN (SELECT value FROM json_each(?)) AND mergedInto IS NULL",
         [JSON.stringify(conceptIds)],
     );
-    return rows.map((row) => row.id);
 }

@@ -14,6 +14,9 @@ export type JobChanges = Partial<
     >
 >;
 
+/** The ID under which a change to the jobs of any number of subjects is reported. */
+export const BULK_JOB_CHANGE_ID = "*";
+
 /** Returns the jobs selected by `clauses`, the SQL that follows "FROM jobs". */
 export async function selectJobs(queryable: Queryable, clauses: string, parameters: SqlValue[] = []): Promise<Job[]> {
     const rows = await queryable.selectRows<JobRow>(`SELECT * FROM jobs ${clauses}`, parameters);
@@ -132,7 +135,7 @@ export async function deleteConceptJob(transaction: Transaction, conceptId: stri
 
 /** Reports a statement that changed the jobs of any number of subjects. */
 export function reportBulkJobChange(transaction: Transaction, operation: EntityChange["operation"]): void {
-    transaction.reportChange({ type: "job", id: "*", operation });
+    transaction.reportChange({ type: "job", id: BULK_JOB_CHANGE_ID, operation });
 }
 
 /** Reports the change of a job under the ID of its article or concept. */

@@ -1,13 +1,10 @@
 import type { LibraryItem } from "@/models/library";
 import type { Queryable } from "@/storage/database";
+import { selectValues } from "@/storage/selectValues";
 
 /** Returns the IDs of the `limit` most recently saved articles. */
-export async function listNewestArticleIds(queryable: Queryable, limit: number): Promise<string[]> {
-    const rows = await queryable.selectRows<{ id: string }>(
-        "SELECT id FROM articles ORDER BY createdAt DESC, id DESC LIMIT ?",
-        [limit],
-    );
-    return rows.map((row) => row.id);
+export function listNewestArticleIds(queryable: Queryable, limit: number): Promise<string[]> {
+    return selectValues(queryable, "SELECT id FROM articles ORDER BY createdAt DESC, id DESC LIMIT ?", [limit]);
 }
 
 /** Returns the Library rows of `articleIds`, in that order. */

@@ -2,6 +2,7 @@ import type { RecordType } from "@/models/recordTypes";
 import { isSameKind, TRANSFER_ORDER, type VersionKind } from "@/models/recordVersion";
 import type { Queryable, Transaction } from "@/storage/database";
 import { getTableName } from "@/storage/recordRows";
+import { selectValues } from "@/storage/selectValues";
 
 export type OutboxEntry = { sequence: number; recordType: RecordType; recordId: string; deleted: boolean };
 
@@ -41,12 +42,12 @@ export async function listOutboxEntries(queryable: Queryable, limit: number): Pr
 }
 
 /** Returns those of `recordIds` that have a change that is not yet pushed. */
-export async function listUnpushedIds(queryable: Queryable, type: RecordType, recordIds: string[]): Promise<string[]> {
-    const rows = await queryable.selectRows<{ recordId: string }>(
+export function listUnpushedIds(queryable: Queryable, type: RecordType, recordIds: string[]): Promise<string[]> {
+    return selectValues(
+        queryable,
         "SELECT recordId FROM outbox WHERE recordType = ? AND recordId IN (SELECT value FROM json_each(?))",
         [type, JSON.stringify(recordIds)],
     );
-    return rows.map((row) => row.recordId);
 }
 
 /** Removes entries after their push. A record that changed meanwhile keeps its newer entry. */

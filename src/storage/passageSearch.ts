@@ -1,6 +1,7 @@
 import type { RetrievedExcerpt } from "@/models/chat";
 import type { Queryable } from "@/storage/database";
 import { PASSAGE_ID_STRIDE } from "@/storage/passages";
+import { selectValues } from "@/storage/selectValues";
 
 const TITLE_WEIGHT = 2;
 const BODY_WEIGHT = 1;
@@ -11,7 +12,7 @@ export type RankedPassage = { id: number; articleNumber: number; score: number; 
 export type MatchingPassage = { id: number; isTranslation: 0 | 1 };
 
 /** Returns the articles in which every expression matches some passage: title matches first, then the newest. */
-export async function listMatchingArticleIds(
+export function listMatchingArticleIds(
     queryable: Queryable,
     { matchExpressions, tagId, limit }: { matchExpressions: string[]; tagId: string | null; limit: number },
 ): Promise<string[]> {
@@ -19,7 +20,8 @@ export async function listMatchingArticleIds(
         SELECT rowid / ${PASSAGE_ID_STRIDE} AS articleNumber, min(rowid) % ${PASSAGE_ID_STRIDE} = 0 AS isTitleMatch
         FROM passageIndex WHERE passageIndex MATCH ? GROUP BY articleNumber`;
     const tagCondition = "WHERE articleId IN (SELECT articleId FROM tagMemberships WHERE tagId = ?)";
-    const rows = await queryable.selectRows<{ articleId: string }>(
+    return selectValues(
+        queryable,
         `SELECT articleId
          FROM (
              SELECT articleNumber, min(isTitleMatch) AS isTitleMatch
@@ -30,7 +32,6 @@ export async function listMatchingArticleIds(
          ORDER BY isTitleMatch DESC, createdAt DESC, articleId DESC LIMIT ?`,
         [...matchExpressions, ...(tagId === null ? [] : [tagId]), limit],
     );
-    return rows.map((row) => row.articleId);
 }
 
 /**

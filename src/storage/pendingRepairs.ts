@@ -1,4 +1,5 @@
 import type { Queryable, Transaction } from "@/storage/database";
+import { selectValues } from "@/storage/selectValues";
 
 /** In execution order. The search index is last, because it takes longest. */
 export const REPAIR_KINDS = [
@@ -48,12 +49,12 @@ export async function countPendingRepairs(
 }
 
 /** Removes up to `limit` repairs of `kind` and returns their record IDs. */
-export async function takePendingRepairs(transaction: Transaction, kind: RepairKind, limit: number): Promise<string[]> {
-    const rows = await transaction.selectRows<{ recordId: string }>(
+export function takePendingRepairs(transaction: Transaction, kind: RepairKind, limit: number): Promise<string[]> {
+    return selectValues(
+        transaction,
         `DELETE FROM pendingRepairs
          WHERE kind = ? AND recordId IN (SELECT recordId FROM pendingRepairs WHERE kind = ? LIMIT ?)
          RETURNING recordId`,
         [kind, kind, limit],
     );
-    return rows.map((row) => row.recordId);
 }

@@ -1,5 +1,6 @@
 import type { QueueFailure } from "@/models/job";
 import type { Queryable } from "@/storage/database";
+import { selectCount, selectValues } from "@/storage/selectValues";
 
 /** Returns the newest `limit` jobs in `state` whose last attempt failed: a "pending" one will be tried again. */
 export function listQueueFailures(
@@ -34,16 +35,15 @@ export async function findJobSubjectTitle(queryable: Queryable, subjectId: strin
 }
 
 /** Returns the ID of every failed job. */
-export async function listFailedJobIds(queryable: Queryable): Promise<string[]> {
-    const rows = await queryable.selectRows<{ id: string }>("SELECT id FROM jobs WHERE state = 'failed'");
-    return rows.map((row) => row.id);
+export function listFailedJobIds(queryable: Queryable): Promise<string[]> {
+    return selectValues(queryable, "SELECT id FROM jobs WHERE state = 'failed'");
 }
 
 /** Returns the number of articles that have a failed job and were never organized. */
-export async function countUnorganizedFailedArticles(queryable: Queryable): Promise<number> {
-    const row = await queryable.selectFirstRow<{ articleCount: number }>(
-        `SELECT count(*) AS articleCount FROM jobs CROSS JOIN articles ON articles.id = articleId
+export function countUnorganizedFailedArticles(queryable: Queryable): Promise<number> {
+    return selectCount(
+        queryable,
+        `SELECT count(*) FROM jobs CROSS JOIN articles ON articles.id = articleId
          WHERE state = 'failed' AND articles.outputLang IS NULL`,
     );
-    return row?.articleCount ?? 0;
 }

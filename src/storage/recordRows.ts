@@ -5,6 +5,7 @@ import { RECORD_SCHEMAS, type RecordByType, type RecordType } from "@/models/rec
 import { BATCH_RECORD_LIMIT } from "@/models/recordVersion";
 import type { SqlValue } from "@/models/sqliteDriver";
 import type { Transaction } from "@/storage/database";
+import { splitIntoBatches } from "@/utils/lists/splitIntoBatches";
 
 export type SqlRow = Record<string, SqlValue>;
 
@@ -43,8 +44,7 @@ export async function insertRecordRows(
 ): Promise<void> {
     const fieldNames = getFieldNames(type);
     const rowPlaceholders = `(${fieldNames.map(() => "?").join(", ")})`;
-    for (let offset = 0; offset < records.length; offset += BATCH_RECORD_LIMIT) {
-        const batch = records.slice(offset, offset + BATCH_RECORD_LIMIT);
+    for (const batch of splitIntoBatches(records, BATCH_RECORD_LIMIT)) {
         await transaction.runStatement(
             `INSERT INTO ${getTableName(type)} (${fieldNames.join(", ")})
              VALUES ${batch.map(() => rowPlaceholders).join(", ")} ${conflictClause}`,

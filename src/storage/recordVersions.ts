@@ -4,6 +4,7 @@ import { BATCH_BYTE_LIMIT, BATCH_RECORD_LIMIT, type LiveVersion, type RecordVers
 import type { Queryable, Transaction } from "@/storage/database";
 import { deleteRecordRows, getFieldNames, getTableName, insertRecordRows } from "@/storage/recordRows";
 import { findRecords, selectRecords } from "@/storage/records";
+import { selectCount, selectValues } from "@/storage/selectValues";
 import { listTombstones, removeTombstones, saveTombstones } from "@/storage/tombstones";
 
 // Sync and backup read and write whole versions in batches. Unlike records.ts, these functions stamp nothing, write
@@ -41,9 +42,8 @@ export async function saveVersions(
 }
 
 /** Returns the number of live records of `type`. */
-export async function countRecords(queryable: Queryable, type: RecordType): Promise<number> {
-    const sql = `SELECT COUNT(*) AS recordCount FROM ${getTableName(type)}`;
-    return (await queryable.selectFirstRow<{ recordCount: number }>(sql))?.recordCount ?? 0;
+export function countRecords(queryable: Queryable, type: RecordType): Promise<number> {
+    return selectCount(queryable, `SELECT count(*) FROM ${getTableName(type)}`);
 }
 
 /** Returns the batch of live records that follows `previousId` in ID order, or an empty array after the last one. */
@@ -53,14 +53,11 @@ export async function listRecordBatch(
     previousId = "",
 ): Promise<LiveVersion["record"][]> {
     const clauses = "WHERE id > ? ORDER BY id LIMIT ?";
-    const rows = await queryable.selectRows<{ id: string }>(`SELECT id FROM ${getTableName(type)} ${clauses}`, [
+    const ids = await selectValues<string>(queryable, `SELECT id FROM ${getTableName(type)} ${clauses}`, [
         previousId,
         BATCH_RECORD_LIMIT,
     ]);
-    const batchLength = await getBatchLength(
-        queryable,
-        rows.map((row) => row.id),
-    );
+    const batchLength = await getBatchLength(queryable, ids);
     return selectRecords(queryable, type, clauses, [previousId, batchLength]);
 }
 

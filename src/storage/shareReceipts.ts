@@ -1,6 +1,6 @@
 import type { Queryable, Transaction } from "@/storage/database";
 
-/** The device-local proof that a shared item was imported. */
+/** The device-local record that a shared item was imported. */
 export type ShareReceipt = {
     itemId: string;
     /** Equals `itemId`, unless the item was a duplicate of another article. */

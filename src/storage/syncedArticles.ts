@@ -1,4 +1,5 @@
 import type { Queryable } from "@/storage/database";
+import { selectCount, selectValues } from "@/storage/selectValues";
 import { getSettings } from "@/storage/settings";
 
 // A remote article is an unfinished one that another device processes, and that needs no file from that device.
@@ -9,44 +10,36 @@ const REMOTE_ARTICLES = `
 /** Returns the number of remote articles. */
 export async function countRemoteArticles(queryable: Queryable): Promise<number> {
     const { deviceId } = await getSettings(queryable);
-    const row = await queryable.selectFirstRow<{ articleCount: number }>(
-        `SELECT count(*) AS articleCount FROM ${REMOTE_ARTICLES}`,
-        [deviceId],
-    );
-    return row?.articleCount ?? 0;
+    return selectCount(queryable, `SELECT count(*) FROM ${REMOTE_ARTICLES}`, [deviceId]);
 }
 
 /** Returns the IDs of up to `limit` remote articles. */
 export async function listRemoteArticleIds(queryable: Queryable, limit: number): Promise<string[]> {
     const { deviceId } = await getSettings(queryable);
-    const rows = await queryable.selectRows<{ id: string }>(`SELECT id FROM ${REMOTE_ARTICLES} LIMIT ?`, [
-        deviceId,
-        limit,
-    ]);
-    return rows.map((row) => row.id);
+    return selectValues(queryable, `SELECT id FROM ${REMOTE_ARTICLES} LIMIT ?`, [deviceId, limit]);
 }
 
 /** Returns the unfinished articles of `deviceId` that have a job in this database. */
-export async function listUnfinishedArticleIdsWithJob(queryable: Queryable, deviceId: string): Promise<string[]> {
-    const rows = await queryable.selectRows<{ articleId: string }>(
+export function listUnfinishedArticleIdsWithJob(queryable: Queryable, deviceId: string): Promise<string[]> {
+    return selectValues(
+        queryable,
         `SELECT articleId FROM jobs CROSS JOIN articles ON articles.id = articleId
          WHERE status <> 'done' AND processingDeviceId = ?`,
         [deviceId],
     );
-    return rows.map((row) => row.articleId);
 }
 
 /** Returns those of `articleIds` that `deviceId` processes. */
-export async function listArticleIdsByDevice(
+export function listArticleIdsByDevice(
     queryable: Queryable,
     articleIds: string[],
     deviceId: string,
 ): Promise<string[]> {
-    const rows = await queryable.selectRows<{ id: string }>(
+    return selectValues(
+        queryable,
         "SELECT id FROM articles WHERE id IN (SELECT value FROM json_each(?)) AND processingDeviceId = ?",
         [JSON.stringify(articleIds), deviceId],
     );
-    return rows.map((row) => row.id);
 }
 
 /** Among the articles at the URLs of `articleIds`, pairs each one with the first saved article that has its text. */

@@ -1,6 +1,7 @@
 import type { Tag, TagSummary } from "@/models/tag";
 import type { Queryable, Transaction } from "@/storage/database";
 import { selectRecords } from "@/storage/records";
+import { selectCount, selectValues } from "@/storage/selectValues";
 import { foldCase } from "@/utils/text/foldCase";
 
 // A tag without articles keeps its record, because another device may be attaching it, but it is never listed.
@@ -21,11 +22,8 @@ export function listMostUsedTags(queryable: Queryable, limit: number): Promise<T
 }
 
 /** Counts the visible tags. */
-export async function countTags(queryable: Queryable): Promise<number> {
-    const row = await queryable.selectFirstRow<{ tagCount: number }>(
-        `SELECT COUNT(*) AS tagCount FROM tags WHERE ${IS_LISTED}`,
-    );
-    return row?.tagCount ?? 0;
+export function countTags(queryable: Queryable): Promise<number> {
+    return selectCount(queryable, `SELECT count(*) FROM tags WHERE ${IS_LISTED}`);
 }
 
 /** Returns the tag with `tagId`, or null when it is hidden, merged or without articles. */
@@ -40,6 +38,13 @@ export function listHiddenTags(queryable: Queryable): Promise<TagSummary[]> {
     );
 }
 
+/** Returns those of the tags with `tagIds` that exist, merged ones included, by ID. */
+export function listTagsById(queryable: Queryable, tagIds: string[]): Promise<Tag[]> {
+    return selectRecords(queryable, "tag", "WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id", [
+        JSON.stringify(tagIds),
+    ]);
+}
+
 /** Returns the unmerged tags that are named `name`, by ID. There are several only between a pull and its repair. */
 export function listTagsByCurrentName(queryable: Queryable, name: string): Promise<Tag[]> {
     return selectRecords(queryable, "tag", "WHERE nameKey = ? AND mergedInto IS NULL ORDER BY id", [foldCase(name)]);
@@ -50,7 +55,7 @@ export function listTagsByEnglishName(queryable: Queryable, englishName: string)
     return selectRecords(queryable, "tag", "WHERE englishNameKey = ? ORDER BY id", [foldCase(englishName)]);
 }
 
-/** Returns the tag that most recently gave up `name` in a rename or a merge, or null when none did. */
+/** Returns the tag that most recently had `name` before a rename or a merge, or null when none had it. */
 export async function findTagByFormerName(queryable: Queryable, name: string): Promise<Tag | null> {
     const nameKey = foldCase(name);
     const [tag] = await selectRecords(
@@ -66,15 +71,15 @@ export async function findTagByFormerName(queryable: Queryable, name: string): P
 }
 
 /** Returns the IDs of the tags that were merged into `tagId`, directly or through other tags. */
-export async function listMergedTagIds(queryable: Queryable, tagId: string): Promise<string[]> {
-    const rows = await queryable.selectRows<{ id: string }>(
+export function listMergedTagIds(queryable: Queryable, tagId: string): Promise<string[]> {
+    return selectValues(
+        queryable,
         `WITH RECURSIVE mergedTags (id) AS (
              SELECT id FROM tags WHERE mergedInto = ?
              UNION SELECT tags.id FROM tags JOIN mergedTags ON tags.mergedInto = mergedTags.id
          ) SELECT id FROM mergedTags ORDER BY id`,
         [tagId],
     );
-    return rows.map((row) => row.id);
 }
 
 /** Rebuilds the device-local keys by which `tag` is found. Call it after every write of its names. */

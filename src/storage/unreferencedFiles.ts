@@ -1,4 +1,5 @@
 import type { Queryable, Transaction } from "@/storage/database";
+import { selectValues } from "@/storage/selectValues";
 
 /** Records a file that is about to be written. A trigger removes the row when an article refers to the file. */
 export async function reserveFile(transaction: Transaction, fileRef: string): Promise<void> {
@@ -11,11 +12,8 @@ export async function releaseFileReservations(transaction: Transaction): Promise
 }
 
 /** Returns the files that are due for deletion. */
-export async function listUnreferencedFiles(queryable: Queryable): Promise<string[]> {
-    const rows = await queryable.selectRows<{ fileRef: string }>(
-        "SELECT fileRef FROM unreferencedFiles WHERE isReserved = 0",
-    );
-    return rows.map((row) => row.fileRef);
+export function listUnreferencedFiles(queryable: Queryable): Promise<string[]> {
+    return selectValues(queryable, "SELECT fileRef FROM unreferencedFiles WHERE isReserved = 0");
 }
 
 /** Removes the row of a file that has been deleted. */

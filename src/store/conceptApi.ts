@@ -8,12 +8,12 @@ import { retryConceptRefresh } from "@/domain/concepts/retryConceptRefresh";
 import { searchConcepts, type ConceptSearch } from "@/domain/concepts/searchConcepts";
 import type { ConceptListItem, ConceptPage } from "@/models/concept";
 import { countVisibleConcepts, listHiddenConcepts } from "@/storage/concepts";
-import { findJobByConceptId, prioritizeConceptRefresh } from "@/storage/jobs";
+import { BULK_JOB_CHANGE_ID, findJobByConceptId, prioritizeConceptRefresh } from "@/storage/jobs";
 import { baseApi, createQueryFn } from "@/store/baseApi";
 import { getAnyChangeTag, getChildrenTag, getEntityTag, getMembershipTag } from "@/store/cacheTags";
 
 const CONCEPT_LIST_TAGS = [getAnyChangeTag("concept"), getAnyChangeTag("conceptSource")];
-const BULK_JOB_TAG = getEntityTag("job", "*");
+const BULK_JOB_TAG = getEntityTag("job", BULK_JOB_CHANGE_ID);
 
 export const conceptApi = baseApi.injectEndpoints({
     endpoints: (build) => ({

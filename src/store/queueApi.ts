@@ -1,12 +1,8 @@
-import {
-    countRegenerableArticles,
-    getRegenerationProgress,
-    startRegeneration,
-    stopRegeneration,
-} from "@/domain/pipeline/regeneration";
+import { countRegenerableArticles, startRegeneration, stopRegeneration } from "@/domain/pipeline/regeneration";
 import type { QueueCounts, QueueFailure, RegenerationProgress } from "@/models/job";
 import { getQueueCounts } from "@/storage/jobCounts";
 import { countUnorganizedFailedArticles, findJobSubjectTitle, listQueueFailures } from "@/storage/queueItems";
+import { findRegenerationProgress } from "@/storage/regenerationJobs";
 import { countRemoteArticles } from "@/storage/syncedArticles";
 import { baseApi, createQueryFn } from "@/store/baseApi";
 import { getAnyChangeTag, getEntityTag } from "@/store/cacheTags";
@@ -37,7 +33,7 @@ export const queueApi = baseApi.injectEndpoints({
             providesTags: [getAnyChangeTag("article"), getEntityTag("settings", "generationLang")],
         }),
         getRegenerationProgress: build.query<RegenerationProgress | null, void>({
-            queryFn: createQueryFn(({ database }) => getRegenerationProgress(database)),
+            queryFn: createQueryFn(({ database }) => findRegenerationProgress(database)),
             providesTags: [getAnyChangeTag("job")],
         }),
         startRegeneration: build.mutation<void, void>({

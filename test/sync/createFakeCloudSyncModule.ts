@@ -1,4 +1,5 @@
 import { createObservableValue } from "@/utils/async/createObservableValue";
+import { sumValues } from "@/utils/lists/sumValues";
 import type {
     CloudError,
     CloudErrorCode,
@@ -96,6 +97,6 @@ function exceedsLimits(records: CloudRecord[]): boolean {
     return (
         records.length > REQUEST_RECORD_LIMIT ||
         Math.max(...byteCounts) > RECORD_BYTE_LIMIT ||
-        byteCounts.reduce((sum, byteCount) => sum + byteCount, 0) > REQUEST_BYTE_LIMIT
+        sumValues(byteCounts) > REQUEST_BYTE_LIMIT
     );
 }

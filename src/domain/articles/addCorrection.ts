@@ -30,9 +30,7 @@ function validateTotalLength(texts: string[]): void {
         throw new InputError(
             "correctionsTooLong",
             `The corrections have ${characterCount} characters, limit is ${limit}`,
-            {
-                details: { limit },
-            },
+            { details: { limit } },
         );
     }
 }

@@ -1,7 +1,7 @@
 import { normalizeTitle } from "@/domain/articles/articleTitles";
 import { realignArticleExcerpts } from "@/domain/concepts/realignArticleExcerpts";
 import { indexArticle } from "@/domain/search/indexArticle";
-import type { Article } from "@/models/article";
+import { hasReplaceableTitle, type Article } from "@/models/article";
 import type { ChangeOrigin } from "@/models/record";
 import { getArticle } from "@/storage/articles";
 import type { Transaction } from "@/storage/database";
@@ -32,9 +32,8 @@ export async function writeArticleText(
     await indexArticle(transaction, articleId);
 }
 
-function getTitleChanges({ titleOrigin }: Article, sourceTitle: string): RecordChanges<"article"> {
-    const isReplaceable = titleOrigin === "provisional" || titleOrigin === "generated";
-    return isReplaceable && sourceTitle !== ""
+function getTitleChanges(article: Article, sourceTitle: string): RecordChanges<"article"> {
+    return hasReplaceableTitle(article) && sourceTitle !== ""
         ? { title: sourceTitle, titleOrigin: "source", originalTitle: null }
         : {};
 }

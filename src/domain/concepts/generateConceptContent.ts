@@ -8,7 +8,7 @@ import type { Correction } from "@/models/article";
 import type { Concept, ConceptContent, SourceWithArticle } from "@/models/concept";
 import { ModelError } from "@/models/errors";
 import { findConceptById } from "@/storage/concepts";
-import { listConceptSources } from "@/storage/conceptSources";
+import { listSourcesWithArticles } from "@/storage/conceptSources";
 import { listCorrections } from "@/storage/corrections";
 import { groupByTokenLimit } from "@/utils/text/groupByTokenLimit";
 
@@ -19,7 +19,7 @@ const MAX_POINT_COUNT_PER_EXCERPT = 2;
 /** Generates a concept's summary and key points, or for an edited concept only the points to add. */
 export async function generateConceptContent(context: StepContext, conceptId: string): Promise<ConceptContent> {
     const concept = await findConceptById(context.database, conceptId);
-    const sources = await listConceptSources(context.database, conceptId);
+    const sources = await listSourcesWithArticles(context.database, conceptId);
     const articleIds = sources.map((source) => source.articleId);
     if (!concept || sources.length === 0) {
         return { summary: "", keyPoints: [], articleIds };

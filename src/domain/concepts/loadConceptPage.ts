@@ -3,7 +3,7 @@ import { findSummaryLinks } from "@/domain/concepts/findSummaryLinks";
 import { findMergeRoot } from "@/domain/concepts/mergeChain";
 import type { Concept, ConceptPage, KeyPoint, NumberedKeyPoint, NumberedSource } from "@/models/concept";
 import { listRelatedConcepts } from "@/storage/conceptLinks";
-import { listConceptSources } from "@/storage/conceptSources";
+import { listSourcesWithArticles } from "@/storage/conceptSources";
 import { listCorrections } from "@/storage/corrections";
 import type { Database, Queryable } from "@/storage/database";
 
@@ -45,7 +45,7 @@ export function loadConceptPage(database: Database, conceptId: string): Promise<
 
 /** Numbers the sources like footnotes: in the order of their first citation, then the uncited ones by ordinal. */
 async function listNumberedSources(queryable: Queryable, concept: Concept): Promise<NumberedSource[]> {
-    const storedSources = await listConceptSources(queryable, concept.id);
+    const storedSources = await listSourcesWithArticles(queryable, concept.id);
     const sourcesByArticleId = new Map(storedSources.map((source) => [source.articleId, source]));
     const articleIds = [...new Set([...listCitedArticleIds(concept.keyPoints), ...sourcesByArticleId.keys()])];
     const sources = articleIds.flatMap((articleId) => sourcesByArticleId.get(articleId) ?? []);

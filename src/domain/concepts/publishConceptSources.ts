@@ -13,12 +13,12 @@ import { getOrganizedText, type Article } from "@/models/article";
 import type { Concept, ConceptProposal, ConceptSource, LocatedExcerpt } from "@/models/concept";
 import type { Priority } from "@/models/job";
 import type { Language } from "@/models/language";
+import { getArticle } from "@/storage/articles";
 import type { ConceptPair } from "@/storage/conceptLinks";
 import { listNameMatches } from "@/storage/conceptNames";
 import { findConceptById } from "@/storage/concepts";
 import { hasSources, listSourcesByArticle } from "@/storage/conceptSources";
 import type { Queryable, Transaction } from "@/storage/database";
-import { findRecord } from "@/storage/records";
 
 type Publication = { articleId: string; outputLang: Language; proposals: ConceptProposal[]; priority: Priority };
 
@@ -30,10 +30,7 @@ export async function publishConceptSources(
     transaction: Transaction,
     { articleId, outputLang, proposals, priority }: Publication,
 ): Promise<void> {
-    const article = await findRecord(transaction, "article", articleId);
-    if (!article) {
-        throw new Error(`Cannot publish concept sources: article "${articleId}" does not exist`);
-    }
+    const article = await getArticle(transaction, articleId);
     const previousSources = await listSourcesByArticle(transaction, articleId);
 
     const proposalsByConceptId = new Map<string, ConceptProposal>();
@@ -80,7 +77,7 @@ async function resolveProposal(
 
 /**
  * A point must keep leading to the passage that it was written from: it stays on the page until a refresh commits,
- * which can fail, and on an edited page for good.
+ * which can fail, and permanently on an edited page.
  */
 function selectExcerpt(
     article: Article,

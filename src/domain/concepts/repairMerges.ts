@@ -1,9 +1,9 @@
 import { absorbConcept } from "@/domain/concepts/absorbConcept";
 import { updateConcept } from "@/domain/concepts/conceptRecords";
 import { getNameKey } from "@/domain/concepts/getNameKey";
-import { listMergeChain } from "@/domain/concepts/mergeChain";
 import { moveConceptRelations } from "@/domain/concepts/moveConceptRelations";
 import { requestRefresh } from "@/domain/concepts/requestRefresh";
+import { findCycleSurvivor, listMergeChain, selectSurvivor } from "@/domain/mergeChains";
 import type { Concept } from "@/models/concept";
 import { deleteConceptBatches } from "@/storage/conceptBatches";
 import { listNameMatches } from "@/storage/conceptNames";
@@ -26,25 +26,24 @@ export async function repairMerges(transaction: Transaction, conceptId: string):
     if (!duplicate) {
         return concept;
     }
-    const [survivor, merged] = compareSurvivors(concept, duplicate) < 0 ? [concept, duplicate] : [duplicate, concept];
+    const survivor = selectSurvivor(concept, duplicate);
+    const merged = survivor === concept ? duplicate : concept;
     await absorbConcept(transaction, merged, survivor, "system");
     return repairMerges(transaction, survivor.id);
 }
 
 /** Gives the chain a root when it ends in a cycle, as opposite merges leave one, or at a deleted concept. */
 async function repairMergeChain(transaction: Transaction, conceptId: string): Promise<Concept | null> {
-    const chain = await listMergeChain(transaction, conceptId);
+    const chain = await listMergeChain(transaction, "concept", await findConceptById(transaction, conceptId));
     const lastConcept = chain.at(-1);
     if (!lastConcept || lastConcept.mergedInto === null) {
         return lastConcept ?? null;
     }
-    const cycleStartIndex = chain.findIndex(({ id }) => id === lastConcept.mergedInto);
-    if (cycleStartIndex === -1 && !(await findTombstone(transaction, "concept", lastConcept.mergedInto))) {
+    const cycleSurvivor = findCycleSurvivor(chain);
+    if (!cycleSurvivor && !(await findTombstone(transaction, "concept", lastConcept.mergedInto))) {
         return null;
     }
-    const cycle = cycleStartIndex === -1 ? [] : chain.slice(cycleStartIndex);
-    const [root = lastConcept] = cycle.sort(compareSurvivors);
-    return updateConcept(transaction, root, { mergedInto: null }, "system");
+    return updateConcept(transaction, cycleSurvivor ?? lastConcept, { mergedInto: null }, "system");
 }
 
 /** Moves to `root` what other devices have added to the concepts that redirect to `targetConceptId`. */
@@ -91,9 +90,4 @@ function areDuplicates(first: Concept, second: Concept): boolean {
         getNameKey(first.englishTitle) === getNameKey(second.englishTitle) ||
         (first.absorbedConceptIds.includes(second.id) && second.absorbedConceptIds.includes(first.id))
     );
-}
-
-/** Orders first the concept that the user changed last, then the lowest ID. Every device computes the same order. */
-function compareSurvivors(first: Concept, second: Concept): number {
-    return second.userUpdatedAt - first.userUpdatedAt || (first.id < second.id ? -1 : 1);
 }

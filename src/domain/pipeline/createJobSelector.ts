@@ -8,7 +8,7 @@ type JobSelector = (queryable: Queryable, lane: JobLane) => Promise<Job | null>;
 
 /**
  * Returns the function that selects a lane's next job: by priority, articles before concept refreshes, newest first.
- * After every 20 articles the refreshes go first, so that the wiki grows during a long import.
+ * After every 20 articles the refreshes go first, so that concept pages are generated during a long import.
  */
 export function createJobSelector(): JobSelector {
     const linkedArticleCounts = new Map<Priority, number>();

@@ -6,6 +6,7 @@ import { findArticleState } from "@/storage/articles";
 import type { Database, Transaction } from "@/storage/database";
 import { deleteJob, enqueueArticleJob, enqueueConceptRefresh, findJobById } from "@/storage/jobs";
 import { listFailedJobIds } from "@/storage/queueItems";
+import { splitIntoBatches } from "@/utils/lists/splitIntoBatches";
 
 const BATCH_SIZE = 25;
 
@@ -47,9 +48,9 @@ async function forEachFailedJob(
 ): Promise<void> {
     // The IDs are read once, so that a retried job that fails again is not handled twice.
     const jobIds = await listFailedJobIds(database);
-    for (let offset = 0; offset < jobIds.length; offset += BATCH_SIZE) {
+    for (const batch of splitIntoBatches(jobIds, BATCH_SIZE)) {
         await database.runTransaction(async (transaction) => {
-            for (const jobId of jobIds.slice(offset, offset + BATCH_SIZE)) {
+            for (const jobId of batch) {
                 const job = await findJobById(transaction, jobId);
                 if (job?.state === "failed") {
                     await handleJob(transaction, job);

@@ -1,10 +1,5 @@
 import { saveTextArticle } from "@/domain/articles/saveTextArticle";
-import {
-    countRegenerableArticles,
-    getRegenerationProgress,
-    startRegeneration,
-    stopRegeneration,
-} from "@/domain/pipeline/regeneration";
+import { countRegenerableArticles, startRegeneration, stopRegeneration } from "@/domain/pipeline/regeneration";
 import { detachTag } from "@/domain/tags/detachTag";
 import { ModelError } from "@/models/errors";
 import type { Language } from "@/models/language";
@@ -12,6 +7,7 @@ import { getArticle } from "@/storage/articles";
 import { listArticleTags } from "@/storage/articleTags";
 import type { Database } from "@/storage/database";
 import { getQueueCounts } from "@/storage/jobCounts";
+import { findRegenerationProgress } from "@/storage/regenerationJobs";
 import { updateSettings } from "@/storage/settings";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createTestServices } from "@test/createTestServices";
@@ -109,7 +105,7 @@ test("stopping leaves the article in progress unchanged", async () => {
     await worker.waitUntilIdle();
 
     expect(await getArticle(database, article.id)).toEqual(article);
-    expect(await getRegenerationProgress(database)).toBeNull();
+    expect(await findRegenerationProgress(database)).toBeNull();
 });
 
 test("reports its progress, and resumes after a restart", async () => {
@@ -122,7 +118,7 @@ test("reports its progress, and resumes after a restart", async () => {
     await startedCall;
     finishCall();
     await app.worker.suspendWorker();
-    expect(await getRegenerationProgress(app.database)).toEqual({ completedCount: 1, totalCount: 2 });
+    expect(await findRegenerationProgress(app.database)).toEqual({ completedCount: 1, totalCount: 2 });
 
     await app.stopTestWorker();
     const { database, worker } = await startTestWorker(services);

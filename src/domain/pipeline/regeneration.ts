@@ -1,13 +1,7 @@
-import type { RegenerationProgress } from "@/models/job";
 import { countDoneArticlesInOtherLanguages } from "@/storage/articles";
 import type { Database, Queryable } from "@/storage/database";
 import { enqueueArticleJob } from "@/storage/jobs";
-import {
-    deleteRegenerationJobs,
-    findRegenerationProgress,
-    insertRegenerationJobs,
-    listJobsInOtherLanguages,
-} from "@/storage/regenerationJobs";
+import { deleteRegenerationJobs, insertRegenerationJobs, listJobsInOtherLanguages } from "@/storage/regenerationJobs";
 import { getSettings } from "@/storage/settings";
 
 /** Returns the number of organized articles whose output is not in the current generation language. */
@@ -36,9 +30,4 @@ export function startRegeneration(database: Database): Promise<void> {
 /** Cancels "Regenerate all". The articles that it has not reached keep their results. */
 export function stopRegeneration(database: Database): Promise<void> {
     return database.runTransaction(deleteRegenerationJobs);
-}
-
-/** Returns the progress of "Regenerate all", or null when it is not running. */
-export function getRegenerationProgress(queryable: Queryable): Promise<RegenerationProgress | null> {
-    return findRegenerationProgress(queryable);
 }

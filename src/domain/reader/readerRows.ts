@@ -1,7 +1,6 @@
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
-import { groupByTokenLimit } from "@/utils/text/groupByTokenLimit";
 import { parseBlocks, type TextBlock, type TextRange } from "@/utils/text/parseBlocks";
-import { splitSentences } from "@/utils/text/splitSentences";
+import { splitAtSentences } from "@/utils/text/splitAtSentences";
 
 /** iOS does not draw a text view above the maximum texture size, so a longer block is displayed as several rows. */
 const MAX_ROW_TOKEN_COUNT = 600;
@@ -62,12 +61,9 @@ function splitLongBlock(block: TextBlock, languageTag: string | null): TextBlock
     if (estimateTokenCount(block.text) <= MAX_ROW_TOKEN_COUNT) {
         return [block];
     }
-    const sentenceGroups = groupByTokenLimit(splitSentences(block.text, languageTag), MAX_ROW_TOKEN_COUNT, (sentence) =>
-        estimateTokenCount(sentence.text),
-    );
-    const partOffsets = [0, ...sentenceGroups.slice(1).flatMap(([firstSentence]) => firstSentence?.start ?? [])];
-    return partOffsets.map((offset, index) => {
-        const text = block.text.slice(offset, partOffsets[index + 1]).trimEnd();
-        return { ...block, text, start: block.start + offset, end: block.start + offset + text.length };
+    return splitAtSentences(block.text, languageTag, MAX_ROW_TOKEN_COUNT).map((range) => {
+        const text = block.text.slice(range.start, range.end).trimEnd();
+        const start = block.start + range.start;
+        return { ...block, text, start, end: start + text.length };
     });
 }

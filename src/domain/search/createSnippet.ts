@@ -1,6 +1,6 @@
 import { findTermRanges } from "@/domain/search/findTermRanges";
 import type { SearchTerm } from "@/domain/search/searchTerm";
-import { alignToCodePoint } from "@/domain/search/splitPassages";
+import { alignToCodePoint } from "@/utils/text/codePoints";
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import { parseBlocks, type TextRange } from "@/utils/text/parseBlocks";
 import { splitSentences, type Sentence } from "@/utils/text/splitSentences";

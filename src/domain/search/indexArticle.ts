@@ -12,6 +12,7 @@ import {
     type PassageRow,
 } from "@/storage/passages";
 import { waitForDelay } from "@/utils/async/waitForDelay";
+import { splitIntoBatches } from "@/utils/lists/splitIntoBatches";
 import { countCodePoints } from "@/utils/text/codePoints";
 import { computeChecksum } from "@/utils/text/computeChecksum";
 import { tokenizeText } from "@/utils/text/tokenizeText";
@@ -101,11 +102,11 @@ function addChecksum(content: PassageContent): Passage {
 }
 
 async function insertInBatches(transaction: Transaction, passages: (Passage & { id: number })[]): Promise<void> {
-    for (let offset = 0; offset < passages.length; offset += INSERT_BATCH_SIZE) {
-        if (offset > 0) {
+    for (const [batchIndex, batch] of splitIntoBatches(passages, INSERT_BATCH_SIZE).entries()) {
+        if (batchIndex > 0) {
             await waitForDelay(0);
         }
-        const rows = passages.slice(offset, offset + INSERT_BATCH_SIZE).map(({ title, body, ...columns }) => ({
+        const rows = batch.map(({ title, body, ...columns }) => ({
             ...columns,
             codePointCount: countCodePoints(body),
             titleTokens: tokenizeText(title).join(" "),

@@ -1,3 +1,4 @@
+import { alignToCodePoint } from "@/utils/text/codePoints";
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import type { TextRange } from "@/utils/text/parseBlocks";
 
@@ -12,8 +13,6 @@ const OVERLAP_LENGTH = 24;
 /** Each pattern matches up to the last boundary of its kind: paragraph, sentence, then word or clause. */
 const BOUNDARY_PATTERNS = [/^[^]*\n/, /^[^]*(?:[.!?]["'”’)]*\s|[。！？][」』”）]*)/, /^[^]*[\s、，；：,;]/];
 
-const LOW_SURROGATE = /[\uDC00-\uDFFF]/;
-
 /** Yields ranges of at most `MAX_PASSAGE_TOKEN_COUNT` tokens that cover `text`, in time linear in its length. */
 export function* splitPassages(text: string): Generator<TextRange> {
     let start = 0;
@@ -23,11 +22,6 @@ export function* splitPassages(text: string): Generator<TextRange> {
         yield { start, end: boundary ?? maxEnd };
         start = boundary ?? alignToCodePoint(text, maxEnd - OVERLAP_LENGTH);
     }
-}
-
-/** Moves `offset` back to the start of the surrogate pair that it would split. */
-export function alignToCodePoint(text: string, offset: number): number {
-    return offset > 0 && LOW_SURROGATE.test(text.charAt(offset)) ? offset - 1 : offset;
 }
 
 function findMaxEnd(text: string, start: number): number {

@@ -24,7 +24,7 @@ export async function renameTag(database: Database, tagId: string, input: string
             if (otherTag.hidden || (await findVisibleTag(transaction, otherTag.id))) {
                 return { conflictingTag: { id: otherTag.id, name: otherTag.name } };
             }
-            // No screen lists a tag without articles, so it gives up its name without a confirmation.
+            // No screen lists a tag without articles, so it is merged without a confirmation.
             await updateRecord(transaction, "tag", otherTag.id, { mergedInto: tag.id }, "user");
             await collectMergedArticleTags(transaction, tag.id, "user");
         }

@@ -1,8 +1,7 @@
 import { fetch } from "expo/fetch";
 
 import type { PageFetch } from "@/models/services";
-
-const WEB_SCHEME = /^https?:\/\//i;
+import { WEB_SCHEME } from "@/utils/url/parseWebUrl";
 
 /** Sends a GET request without cookies. The caller enforces the time and byte limits through `signal`. */
 export async function fetchWithoutCookies(url: string, signal: AbortSignal): ReturnType<PageFetch> {

@@ -13,7 +13,7 @@ export function encodePayload(version: RecordVersion): string {
 
 /**
  * Returns the unvalidated version in `payload`, or null when it has none. A newer format stops the pull instead,
- * because skipping the record would move the change token past it for good.
+ * because skipping the record would move the change token past it permanently.
  */
 export function decodePayload(payload: string): unknown {
     const decoded = payloadSchema.safeParse(parseJson(payload)).data;

@@ -18,7 +18,7 @@ const CONFLICT_RETRY_LIMIT = 3;
 
 /** Saves each of `versions` that is later than the server's version of its record. Rejects with a `SyncError`. */
 export async function saveNewerVersions(nativeModule: CloudSyncModule, versions: RecordVersion[]): Promise<void> {
-    for (const batch of splitIntoBatches(versions.map(encodeVersion))) {
+    for (const batch of splitByRequestLimits(versions.map(encodeVersion))) {
         await saveBatch(nativeModule, batch);
     }
 }
@@ -29,7 +29,7 @@ function encodeVersion(version: RecordVersion): EncodedVersion {
     return { recordName: getRecordName(version), revision: getRevision(version), payload, byteCount };
 }
 
-function* splitIntoBatches(versions: EncodedVersion[]): Generator<EncodedVersion[]> {
+function* splitByRequestLimits(versions: EncodedVersion[]): Generator<EncodedVersion[]> {
     let batch: EncodedVersion[] = [];
     let byteCount = 0;
     for (const version of versions) {

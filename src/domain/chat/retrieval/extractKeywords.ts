@@ -2,6 +2,7 @@ import { COMMON_WORDS } from "@/domain/chat/retrieval/commonWords";
 import { selectVocabulary } from "@/domain/chat/retrieval/selectVocabulary";
 import { STOP_WORDS } from "@/domain/chat/retrieval/stopWords";
 import { containsTerm, type SearchTerm } from "@/domain/search/searchTerm";
+import { sumValues } from "@/utils/lists/sumValues";
 import { countCodePoints } from "@/utils/text/codePoints";
 import { getBigrams, isCjkWord, splitWords } from "@/utils/text/tokenizeText";
 
@@ -44,7 +45,7 @@ export function extractKeywords(text: string): Keyword[] {
 
 /** Returns the number of distinctive words in `keywords`. */
 export function getTotalWeight(keywords: Keyword[]): number {
-    return keywords.reduce((sum, keyword) => sum + keyword.weight, 0);
+    return sumValues(keywords.map((keyword) => keyword.weight));
 }
 
 /** Returns the number of words in `text` that are neither stop words nor common words. */
@@ -54,10 +55,11 @@ export function countDistinctiveWords(text: string): number {
 
 /** Returns the number of distinctive words of `keywords` that occur in `passageTokens`. A CJK run can match in part. */
 export function getMatchedWeight(keywords: Keyword[], passageTokens: string): number {
-    return keywords.reduce((sum, { terms, weight }) => {
+    const matchedWeights = keywords.map(({ terms, weight }) => {
         const matchedTerms = terms.filter((term) => containsTerm(passageTokens, term));
-        return sum + (weight * matchedTerms.length) / terms.length;
-    }, 0);
+        return (weight * matchedTerms.length) / terms.length;
+    });
+    return sumValues(matchedWeights);
 }
 
 function createKeyword(word: string, commonWords: Set<string>): Keyword {

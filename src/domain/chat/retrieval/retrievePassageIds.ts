@@ -10,7 +10,7 @@ const CANDIDATE_COUNT = 48;
 const SUFFICIENT_WORD_COUNT = 2;
 const INCIDENTAL_WORD_FRACTION = 0.2;
 
-/** A passage gains this share of its article's best score, because an answer is often near the best match. */
+/** A passage gains this fraction of its article's best score, because an answer is often near the best match. */
 const ARTICLE_SCORE_WEIGHT = 0.5;
 
 /** Returns the IDs of the passages that are relevant to `question` by keyword, best first. */

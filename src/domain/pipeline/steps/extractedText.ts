@@ -3,13 +3,6 @@ import { ProcessingError } from "@/models/errors";
 import { LIMITS } from "@/models/limits";
 import { countCodePoints } from "@/utils/text/codePoints";
 
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
-
-/** Returns true when `text` has more than white space and punctuation. */
-export function hasWords(text: string): boolean {
-    return LETTER_OR_DIGIT.test(text);
-}
-
 /** Returns the text of a file in its stored form. Throws `ProcessingError` when it exceeds the limit. */
 export function normalizeExtractedText(input: string): string {
     const text = normalizeText(input);

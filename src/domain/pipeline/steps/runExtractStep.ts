@@ -2,13 +2,14 @@ import { markArticleQueued } from "@/domain/articles/updateArticleState";
 import { writeArticleText, type ArticleContent } from "@/domain/articles/writeArticleText";
 import { joinPdfPages } from "@/domain/extraction/joinPdfPages";
 import { getArticleFileUri, readPdfPages } from "@/domain/pipeline/steps/articleFiles";
-import { hasWords, normalizeExtractedText } from "@/domain/pipeline/steps/extractedText";
+import { normalizeExtractedText } from "@/domain/pipeline/steps/extractedText";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import { ProcessingError } from "@/models/errors";
 import { getDocumentPriority } from "@/models/job";
 import { findArticleState } from "@/storage/articles";
 import { findJobResult } from "@/storage/jobResults";
+import { hasWords } from "@/utils/text/hasWords";
 
 /** Shared HTML replaces stored text only when its text is this much longer, which marks the stored text as a teaser. */
 const MIN_REPLACEMENT_LENGTH_RATIO = 1.25;

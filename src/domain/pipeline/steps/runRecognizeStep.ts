@@ -2,11 +2,12 @@ import { writeArticleText } from "@/domain/articles/writeArticleText";
 import { joinPdfPages } from "@/domain/extraction/joinPdfPages";
 import { joinWrappedLines } from "@/domain/extraction/joinWrappedLines";
 import { getArticleFileUri, readPdfPages } from "@/domain/pipeline/steps/articleFiles";
-import { hasWords, normalizeExtractedText } from "@/domain/pipeline/steps/extractedText";
+import { normalizeExtractedText } from "@/domain/pipeline/steps/extractedText";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import { ModelError, ProcessingError } from "@/models/errors";
 import { runWithTimeout } from "@/utils/async/runWithTimeout";
+import { hasWords } from "@/utils/text/hasWords";
 
 const RECOGNITION_TIMEOUT_MS = 60_000;
 /** Includes the download of the language's speech assets. */

@@ -5,7 +5,7 @@ import { deriveTitleFromText, normalizeTitle } from "@/domain/articles/articleTi
 import { loadStepInput, type StepInput } from "@/domain/pipeline/steps/stepInput";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import { normalizeText } from "@/domain/validateText";
-import type { Article } from "@/models/article";
+import { hasReplaceableTitle, type Article } from "@/models/article";
 import type { SummaryResult } from "@/models/systemAI";
 import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
 import { saveJobResult, type StepResults } from "@/storage/jobResults";
@@ -21,7 +21,7 @@ type SummaryInput = StepInput & { needsTitle: boolean };
 
 /** Reduces the text to 3 to 7 key points, and generates a title when the source has none. */
 export async function runSummarizeStep(context: JobContext, article: Article): Promise<void> {
-    const needsTitle = article.titleOrigin === "provisional" || article.titleOrigin === "generated";
+    const needsTitle = hasReplaceableTitle(article);
     const summary = await summarizeArticle(context, { ...(await loadStepInput(context, article)), needsTitle });
     await context.completeStep(async (transaction) => {
         await saveJobResult(transaction, context.job.id, "summary", summary);

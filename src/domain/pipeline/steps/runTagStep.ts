@@ -30,7 +30,7 @@ async function listExistingTagNames({ database }: JobContext, outputLang: Langua
     return groupByTokenLimit(names, EXISTING_TAGS_TOKEN_LIMIT, (name) => countListTokens([name]))[0] ?? [];
 }
 
-/** Unusable tags must not cost the article its summary and its concepts. */
+/** A refused or invalid result yields no tags, so that the summary and the concepts are still published. */
 async function suggestTags(context: JobContext, request: TagRequest): Promise<ProposedTag[]> {
     try {
         return await context.runModelCall((systemAI, signal) => systemAI.suggestTags(request, signal));

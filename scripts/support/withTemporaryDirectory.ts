@@ -3,10 +3,10 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 /** Calls `operation` with an empty directory, which is deleted afterwards. */
-export function withTemporaryDirectory(operation: (directory: string) => void): void {
+export function withTemporaryDirectory<Result>(operation: (directory: string) => Result): Result {
     const directory = realpathSync(mkdtempSync(path.join(tmpdir(), "tidefolio-")));
     try {
-        operation(directory);
+        return operation(directory);
     } finally {
         rmSync(directory, { recursive: true, force: true });
     }

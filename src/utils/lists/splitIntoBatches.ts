@@ -1,0 +1,8 @@
+/** Splits `items` into consecutive batches of `batchSize` items. The last batch can be smaller. */
+export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+    const batches: Item[][] = [];
+    for (let offset = 0; offset < items.length; offset += batchSize) {
+        batches.push(items.slice(offset, offset + batchSize));
+    }
+    return batches;
+}

@@ -1,4 +1,3 @@
-import { saveTextArticle } from "@/domain/articles/saveTextArticle";
 import { loadConceptPage } from "@/domain/concepts/loadConceptPage";
 import type { ConceptPage } from "@/models/concept";
 import type { ConceptSummaryRequest, ProposedConcept } from "@/models/systemAI";
@@ -6,11 +5,13 @@ import { listTopConcepts } from "@/storage/concepts";
 import { selectRecords } from "@/storage/records";
 import { createTestServices } from "@test/createTestServices";
 import { createFakeSystemAI, type FakeSystemAIOptions } from "@test/fakeSystemAI";
+import { listRequests } from "@test/pipelineFixtures";
+import { saveProcessedArticle } from "@test/saveProcessedArticle";
 import { startTestWorker } from "@test/startTestWorker";
 
 type TestProposal = Partial<ProposedConcept> & { title: string };
 
-/** Starts the worker over a fake model, with shorthands for feeding the wiki and reading its pages. */
+/** Starts the worker over a fake model, with shorthands for adding articles and reading concept pages. */
 export async function startTestWiki(options: FakeSystemAIOptions = {}) {
     const systemAI = createFakeSystemAI(options);
     const { database, worker, availabilityMonitor } = await startTestWorker(createTestServices({ systemAI }));
@@ -33,13 +34,11 @@ export async function startTestWiki(options: FakeSystemAIOptions = {}) {
         systemAI,
         setProposals,
         /** Saves and processes an article, and returns its ID. */
-        async addArticle(text: string, proposals?: TestProposal[]): Promise<string> {
+        addArticle(text: string, proposals?: TestProposal[]): Promise<string> {
             if (proposals) {
                 setProposals(proposals);
             }
-            const { articleId } = await saveTextArticle(database, text);
-            await worker.waitUntilIdle();
-            return articleId;
+            return saveProcessedArticle({ database, worker }, text);
         },
         async loadPage(title: string): Promise<ConceptPage> {
             const [concept] = await selectRecords(database, "concept", "WHERE title = ? AND mergedInto IS NULL", [
@@ -57,8 +56,7 @@ export async function startTestWiki(options: FakeSystemAIOptions = {}) {
             return Object.fromEntries(concepts.map(({ title, sourceCount }) => [title, sourceCount]));
         },
         listRefreshRequests(): ConceptSummaryRequest[] {
-            const calls = systemAI.calls.filter(({ task }) => task === "summarizeConcept");
-            return calls.map(({ request }) => request as ConceptSummaryRequest);
+            return listRequests(systemAI, "summarizeConcept");
         },
         async turnOffAI(): Promise<void> {
             systemAI.setAvailability("notEnabled");

@@ -1,9 +1,9 @@
-import { saveTextArticle } from "@/domain/articles/saveTextArticle";
 import { setSyncEnabled } from "@/domain/sync/setSyncEnabled";
 import { startSyncEngine } from "@/domain/sync/startSyncEngine";
 import { createFakeCloud, createFakeSyncStore } from "@dev/fakeSyncStore";
 import { createTestServices } from "@test/createTestServices";
 import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { saveProcessedArticle } from "@test/saveProcessedArticle";
 import { startTestWorker } from "@test/startTestWorker";
 
 export type SyncDevice = Awaited<ReturnType<typeof startSyncDevice>>;
@@ -31,10 +31,8 @@ export async function startSyncDevice({ cloud = createFakeCloud(), clockSkewMs =
     stopFunctions.push(syncEngine.stopEngine);
     await syncEngine.syncNow();
 
-    async function saveArticle(text: string): Promise<string> {
-        const { articleId } = await saveTextArticle(database, text);
-        await worker.waitUntilIdle();
-        return articleId;
+    function saveArticle(text: string): Promise<string> {
+        return saveProcessedArticle({ database, worker }, text);
     }
 
     return { services, syncStore, database, worker, availabilityMonitor, syncEngine, saveArticle };

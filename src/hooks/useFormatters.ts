@@ -4,6 +4,7 @@ import { isYesterday } from "date-fns/isYesterday";
 import { useTranslation } from "react-i18next";
 
 import { getIntlFormatters } from "@/i18n/getIntlFormatters";
+import { NO_BREAK_SPACE } from "@/styles/typography";
 
 type Formatters = {
     /** "Today", "Yesterday", "Jan 6", or "Dec 19, 2026" for another year. */
@@ -30,7 +31,8 @@ export function useFormatters(): Formatters {
         if (isYesterday(timestamp)) {
             return t("common.yesterday");
         }
-        return (isSameYear(timestamp, new Date()) ? formatters.monthAndDay : formatters.fullDate).format(timestamp);
+        const dateFormat = isSameYear(timestamp, new Date()) ? formatters.monthAndDay : formatters.fullDate;
+        return dateFormat.format(timestamp).replaceAll(" ", NO_BREAK_SPACE);
     }
 
     function formatLanguageName(languageTag: string): string {

@@ -14,6 +14,8 @@ const CJK_SERIF_FAMILIES = {
     ko: "NotoSerifKR-Medium",
 };
 
+export const NO_BREAK_SPACE = "\u00A0";
+
 export type CjkLanguage = keyof typeof CJK_SERIF_FAMILIES;
 
 type VariantDefinition = {

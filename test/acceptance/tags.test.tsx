@@ -26,7 +26,7 @@ test("check 10: a hidden tag leaves the filters and returns when it is restored"
     await renderTaggedLibrary("settings/tags");
 
     await pressControl("Baking, 1 article");
-    await pressControl(/^Hide,/);
+    await pressControl("Hide");
     await waitForControlRemoval("Close");
     await pressControl("Back");
     await screen.findByLabelText("Ocean");
@@ -110,7 +110,7 @@ test("offers a merge when a tag is renamed to an existing name", async () => {
 test("undoes hiding a tag", async () => {
     await renderTaggedLibrary("settings/tags");
     await pressControl("Baking, 1 article");
-    await pressControl(/^Hide,/);
+    await pressControl("Hide");
     await waitForControlRemoval("Baking, 1 article");
 
     await pressControl("Undo");

@@ -29,13 +29,13 @@ export function ArticleByline({ article }: { article: Article }): ReactNode {
     ];
 
     return (
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 py-1.5">
             {webUrl ? (
                 <Touchable
                     role="link"
                     aria-label={t("article.openSource", { site: origin })}
                     onPress={() => Linking.openURL(webUrl).catch(showErrorToast)}
-                    className="-my-1.5 min-h-11 max-w-full flex-row items-center gap-1"
+                    className="-my-3 min-h-11 max-w-full flex-row items-center gap-1 py-3"
                 >
                     <AppText variant="metadataStrong" color="primary" numberOfLines={1} className="shrink">
                         {origin}
@@ -43,7 +43,7 @@ export function ArticleByline({ article }: { article: Article }): ReactNode {
                     <Icon name="open-outline" size={14} color="primary" />
                 </Touchable>
             ) : null}
-            <AppText variant="metadata" color="foreground-muted" className="my-1.5 shrink">
+            <AppText variant="metadata" color="foreground-muted" className="shrink">
                 {joinDetails(details)}
             </AppText>
         </View>

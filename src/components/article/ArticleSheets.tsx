@@ -23,7 +23,7 @@ export function ArticleSheets({ article, actions }: ArticlePartProps): ReactNode
     const menuItems: MenuItem[] = [
         { label: t("article.correct.action"), icon: "create-outline", onPress: correctSheet.openSheet },
         { label: t("article.reprocess.action"), icon: "refresh-outline", onPress: actions.reprocessArticle },
-        { label: t("common.rename"), icon: "pencil-outline", onPress: renameSheet.openSheet },
+        { label: t("common.rename"), icon: "text-outline", onPress: renameSheet.openSheet },
         { label: t(`article.${textAction}.action`), icon: "clipboard-outline", onPress: replaceTextSheet.openSheet },
         { label: t("common.delete"), icon: "trash-outline", isDestructive: true, onPress: deleteSheet.openSheet },
     ];

@@ -22,7 +22,7 @@ export function CompactBanner({ icon, title, message, action, dismissAction }: C
             <Touchable
                 aria-label={[title, message, action.label].filter(Boolean).join(" ")}
                 onPress={() => action.onPress()}
-                className={`min-h-11 flex-1 flex-row gap-2 py-1.5 pl-2.5 ${dismissAction ? "" : "pr-2.5"}`}
+                className={`min-h-11 flex-1 flex-row gap-2 py-2 pl-2.5 ${dismissAction ? "" : "pr-2.5"}`}
             >
                 <View className="pt-px">
                     <Icon name={icon} size={16} color="warning" />

@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/context/ThemeContext";
 
-const HEIGHT = 96;
+const HEIGHT = 64;
 const BAR_WIDTH = 3;
 const BAR_SPACING = 7;
 

@@ -53,7 +53,7 @@ export function PhotoCapture(): ReactNode {
                     facing="back"
                     flash={flashMode}
                     responsiveOrientationWhenOrientationLocked
-                    onCameraReady={() => setStatus("ready")}
+                    onCameraReady={() => setStatus((current) => (current === "starting" ? "ready" : current))}
                     onMountError={() => setStatus("unavailable")}
                     style={StyleSheet.absoluteFill}
                 />

@@ -7,8 +7,7 @@ import type { CitedText } from "@/domain/chat/answerLayout";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ArticleTitles, ChatCitation } from "@/models/chat";
 import type { Language } from "@/models/language";
-
-const NO_BREAK_SPACE = "\u00A0";
+import { NO_BREAK_SPACE } from "@/styles/typography";
 
 type CitedParagraphProps = { segments: CitedText[]; lang: Language | null; articleTitles: ArticleTitles };
 

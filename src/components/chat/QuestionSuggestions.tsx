@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { AppText } from "@/components/ui/AppText";
@@ -24,23 +23,20 @@ export function QuestionSuggestions({ onAsk }: { onAsk?: (question: string) => v
     }
     return (
         <EmptyState title={t("chat.suggestions.title")} message={t("chat.suggestions.message")}>
-            {onAsk && questions.length > 0 && (
-                <View className="-mx-5 gap-2.5">
-                    {questions.map((question) => (
-                        <Touchable
-                            key={question}
-                            aria-label={question}
-                            onPress={() => onAsk(question)}
-                            className="min-h-[50px] flex-row items-center gap-3 rounded-card border border-border bg-surface px-4 py-3"
-                        >
-                            <Icon name="book-outline" size={18} color="primary" />
-                            <AppText variant="callout" className="flex-1">
-                                {question}
-                            </AppText>
-                        </Touchable>
-                    ))}
-                </View>
-            )}
+            {onAsk &&
+                questions.map((question) => (
+                    <Touchable
+                        key={question}
+                        aria-label={question}
+                        onPress={() => onAsk(question)}
+                        className="min-h-[50px] flex-row items-center gap-3 rounded-card border border-border bg-surface px-4 py-3"
+                    >
+                        <Icon name="book-outline" size={18} color="primary" />
+                        <AppText variant="callout" className="flex-1">
+                            {question}
+                        </AppText>
+                    </Touchable>
+                ))}
         </EmptyState>
     );
 }

@@ -50,7 +50,7 @@ export function ThreadSheets({
                     items={[
                         {
                             label: t("common.rename"),
-                            icon: "pencil-outline",
+                            icon: "text-outline",
                             onPress: () => renameSheet.openSheet(menuThread),
                         },
                         {

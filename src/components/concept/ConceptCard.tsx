@@ -45,7 +45,7 @@ export const ConceptCard = memo(function ConceptCard({ concept }: { concept: Con
         >
             <Card className="gap-1.5 p-4">
                 <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-                    <AppText variant="rowTitle" lang={lang} className="shrink">
+                    <AppText variant="rowTitle" lang={lang} className="max-w-full">
                         {title}
                     </AppText>
                     {status && <RefreshStatusPill status={status} />}

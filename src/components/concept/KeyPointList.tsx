@@ -7,9 +7,9 @@ import { AppText } from "@/components/ui/AppText";
 import { BulletPoint } from "@/components/ui/BulletPoint";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import type { ConceptPage, NumberedKeyPoint } from "@/models/concept";
+import { NO_BREAK_SPACE } from "@/styles/typography";
 
 const MAX_MARKER_COUNT = 4;
-const NO_BREAK_SPACE = "\u00A0";
 
 type KeyPointListProps = { page: ConceptPage; onSelectPoint: (point: NumberedKeyPoint) => void };
 
@@ -41,7 +41,9 @@ export function KeyPointList({ page, onSelectPoint }: KeyPointListProps): ReactN
                     >
                         <BulletPoint>
                             <AppText variant="reading" lang={page.lang} plainText={point.text}>
-                                {page.hasGeneratedPoints ? point.text : t("concept.quotation", { text: point.text })}
+                                {page.hasGeneratedPoints
+                                    ? point.text
+                                    : t("concept.quotation", { text: point.text, lng: page.lang })}
                                 {/* A line height of its own would replace the paragraph's on Android. */}
                                 <AppText variant="metadataStrong" color="primary" style={{ lineHeight: undefined }}>
                                     {formatMarkers(point.sourceNumbers)}

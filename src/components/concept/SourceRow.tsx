@@ -60,7 +60,7 @@ export function SourceRow({ source, hasSeparator, onOpen }: SourceRowProps): Rea
                     {joinDetails(details)}
                 </AppText>
                 <AppText variant="excerpt" color="foreground-secondary" lang={outputLang} className="mt-0.5 pr-4">
-                    {t("concept.quotation", { text: excerpt })}
+                    {t("concept.quotation", { text: excerpt, lng: outputLang ?? undefined })}
                 </AppText>
                 {corrections.map((correction, index) => (
                     <View key={index} className="mt-1.5 gap-0.5 rounded-input bg-success-soft px-3 py-2">

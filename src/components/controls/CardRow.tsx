@@ -42,11 +42,11 @@ export function CardRow({
             )}
             <View className="flex-1 gap-0.5 py-2.5">
                 <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                    <AppText color={isDestructive ? "danger" : "foreground"} className="shrink">
+                    <AppText color={isDestructive ? "danger" : "foreground"} className="max-w-full">
                         {label}
                     </AppText>
                     {value ? (
-                        <AppText variant="callout" color="foreground-muted" className="shrink">
+                        <AppText variant="callout" color="foreground-muted" className="max-w-full">
                             {value}
                         </AppText>
                     ) : null}

@@ -25,6 +25,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
+                className="py-2"
             />
             {value !== "" && (
                 <IconButton

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { AppText } from "@/components/ui/AppText";
+import { useTheme } from "@/context/ThemeContext";
 
 type SegmentedControlProps<Value> = {
     label: string;
@@ -11,6 +12,9 @@ type SegmentedControlProps<Value> = {
     onSelect: (value: Value) => void;
 };
 
+/** In the dark scheme `surface` is darker than the track, so it would not read as selected. */
+const SELECTED_CLASSES = { light: "border-border bg-surface", dark: "border-primary bg-primary-soft" };
+
 /** A choice between two or three views of the same content. */
 export function SegmentedControl<Value extends string>({
     label,
@@ -18,6 +22,7 @@ export function SegmentedControl<Value extends string>({
     selectedValue,
     onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
+    const { scheme } = useTheme();
     return (
         <View role="radiogroup" aria-label={label} className="flex-row rounded-input bg-surface-muted">
             {options.map((option) => {
@@ -32,7 +37,7 @@ export function SegmentedControl<Value extends string>({
                         className="min-h-11 flex-1 p-[3px]"
                     >
                         <View
-                            className={`grow justify-center rounded-[9px] border px-2 py-1 ${isSelected ? "border-border bg-surface" : "border-surface-muted bg-surface-muted"}`}
+                            className={`grow justify-center rounded-[9px] border p-1 ${isSelected ? SELECTED_CLASSES[scheme] : "border-surface-muted bg-surface-muted"}`}
                         >
                             <AppText
                                 variant="chipLabel"

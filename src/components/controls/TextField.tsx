@@ -46,7 +46,7 @@ export function TextField({
                 <BaseTextInput
                     aria-label={label}
                     textAlignVertical={props.multiline ? "top" : "center"}
-                    className={props.multiline ? "h-32 py-3" : ""}
+                    className={props.multiline ? "h-32 py-3" : "py-2"}
                     {...props}
                 />
                 {trailingControl}

@@ -49,7 +49,7 @@ export function LibraryContent({ onAddItem }: { onAddItem: () => void }): ReactN
                 onChangeFilter={changeFilter}
                 onEndReached={loadMoreItems}
             />
-            <FloatingButton icon="add" label={t("library.addItem")} onPress={onAddItem} />
+            {items.length > 0 && <FloatingButton icon="add" label={t("library.addItem")} onPress={onAddItem} />}
         </>
     );
 }

@@ -65,7 +65,7 @@ export const LibraryRow = memo(function LibraryRow({ item, query, onDelete }: Li
                         variant="metadata"
                         color="foreground-muted"
                         numberOfLines={isInProgress ? 1 : undefined}
-                        className={isInProgress ? "min-w-11 flex-1" : "shrink"}
+                        className={`flex-1 ${isInProgress ? "min-w-11" : "min-w-[60%]"}`}
                     >
                         {joinDetails(metadata)}
                     </AppText>

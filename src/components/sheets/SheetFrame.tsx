@@ -92,7 +92,7 @@ export function SheetFrame({ isOpen, title, isTall, onRequestClose, children }: 
                                             role="heading"
                                             variant="sheetTitle"
                                             numberOfLines={3}
-                                            className="flex-1 pt-2"
+                                            className="flex-1 pb-1 pt-2"
                                         >
                                             {title}
                                         </AppText>

@@ -35,7 +35,7 @@ export function TagActionSheets({ tag, onHide, ...menuProps }: TagActionSheetsPr
                 {...menuProps}
                 title={tag.name}
                 items={[
-                    { label: t("common.rename"), icon: "pencil-outline", onPress: renameSheet.openSheet },
+                    { label: t("common.rename"), icon: "text-outline", onPress: renameSheet.openSheet },
                     { label: t("tags.merge.action"), icon: "git-merge-outline", onPress: pickerSheet.openSheet },
                     { label: t("common.hide"), icon: "eye-off-outline", onPress: () => onHide(tag) },
                 ]}

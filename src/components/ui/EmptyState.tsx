@@ -17,19 +17,21 @@ export function EmptyState({ title, message, children }: EmptyStateProps): React
         <ScrollView
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            contentContainerClassName="grow items-center px-10 py-6"
+            contentContainerClassName="grow items-center px-5 py-6"
         >
             <View className="grow-[2]" />
-            <WaveLines width={152} lineCount={6} periodCount={2.5} amplitude={4.5} lineSpacing={12} />
-            <AppText role="heading" variant="sheetTitle" className="mt-7 text-center">
-                {title}
-            </AppText>
-            {message ? (
-                <AppText variant="callout" color="foreground-secondary" className="mt-2 text-center">
-                    {message}
+            <View className="w-full max-w-80 items-center">
+                <WaveLines width={152} lineCount={6} periodCount={2.5} amplitude={4.5} lineSpacing={12} />
+                <AppText role="heading" variant="sheetTitle" className="mt-7 text-center">
+                    {title}
                 </AppText>
-            ) : null}
-            {children ? <View className="mt-6 gap-2.5 self-stretch">{children}</View> : null}
+                {message ? (
+                    <AppText variant="callout" color="foreground-secondary" className="mt-2 text-center">
+                        {message}
+                    </AppText>
+                ) : null}
+                {children ? <View className="mt-6 gap-2.5 self-stretch">{children}</View> : null}
+            </View>
             <View className="grow-[3]" />
         </ScrollView>
     );

@@ -25,7 +25,7 @@ export function Toast({ message, isError = false, action }: ToastProps): ReactNo
                     {message}
                 </AppText>
                 {action && (
-                    <TextButton label={action.label} color="primary-soft" className="ml-3" onPress={action.onPress} />
+                    <TextButton label={action.label} color="primary-soft" className="ml-1" onPress={action.onPress} />
                 )}
             </View>
         </Animated.View>

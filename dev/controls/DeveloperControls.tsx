@@ -28,7 +28,7 @@ export function DeveloperControls({ session, offersDeviceValues, children }: Dev
     const options = useSyncExternalStore(session.options.subscribe, session.options.getValue);
 
     return (
-        <ScrollView contentContainerClassName="grow justify-center gap-5 p-6">
+        <ScrollView contentContainerClassName="grow justify-center gap-4 p-6">
             <Text className="text-base font-semibold" style={{ color: colors.foreground }}>
                 Developer controls
             </Text>

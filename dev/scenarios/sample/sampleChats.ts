@@ -39,7 +39,7 @@ export const SAMPLE_CHATS: SampleChat[] = [
         ageDays: 1,
         segments: [
             {
-                text: "All but one. In your week at 50 °C, only the back bedroom stayed too cold.",
+                text: "Nearly. In your week at 50 °C, only the back bedroom stayed too cold.",
                 articleId: "radiator-test",
             },
             {

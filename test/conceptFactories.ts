@@ -1,5 +1,5 @@
 import { insertConcept } from "@/domain/concepts/conceptRecords";
-import { saveSource } from "@/domain/concepts/sourceRecords";
+import { saveSource } from "@/domain/concepts/sources/sourceRecords";
 import { listOverlappingPairs, updateLinks } from "@/domain/concepts/updateLinks";
 import { getOrganizedText } from "@/models/article";
 import type { Concept } from "@/models/concept";

@@ -1,5 +1,5 @@
-import { listNameKeys } from "@/domain/concepts/conceptNames";
-import { getNameKey } from "@/domain/concepts/getNameKey";
+import { listNameKeys } from "@/domain/concepts/names/conceptNames";
+import { getNameKey } from "@/domain/concepts/names/getNameKey";
 import type { FileStore } from "@/models/fileStore";
 import type { Database, Queryable } from "@/storage/database";
 import { PASSAGE_ID_STRIDE } from "@/storage/passages";

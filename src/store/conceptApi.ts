@@ -1,8 +1,8 @@
 import { editConcept, type ConceptEdit } from "@/domain/concepts/editConcept";
 import { hideConcept } from "@/domain/concepts/hideConcept";
-import { listMergeCandidates } from "@/domain/concepts/listMergeCandidates";
 import { loadConceptPage } from "@/domain/concepts/loadConceptPage";
 import { mergeConcepts } from "@/domain/concepts/mergeConcepts";
+import { listMergeCandidates } from "@/domain/concepts/merging/listMergeCandidates";
 import { restoreConcept } from "@/domain/concepts/restoreConcept";
 import { retryConceptRefresh } from "@/domain/concepts/retryConceptRefresh";
 import { searchConcepts, type ConceptSearch } from "@/domain/concepts/searchConcepts";

@@ -1,4 +1,4 @@
-import { isCurated } from "@/domain/concepts/conceptContent";
+import { isCurated } from "@/domain/concepts/content/conceptContent";
 import { listSourcesByConcept } from "@/storage/conceptSources";
 import type { Database } from "@/storage/database";
 import { selectRecords } from "@/storage/records";

@@ -1,4 +1,4 @@
-import { removeArticleFromConcepts } from "@/domain/concepts/removeArticleFromConcepts";
+import { removeArticleFromConcepts } from "@/domain/concepts/sources/removeArticleFromConcepts";
 import { indexArticle } from "@/domain/search/indexArticle";
 import { removeArticleTags } from "@/domain/tags/removeArticleTags";
 import type { ChangeOrigin } from "@/models/record";

@@ -1,6 +1,6 @@
 import { deleteArticleRecords } from "@/domain/articles/deleteArticleRecords";
 import { requeueArticle } from "@/domain/articles/requeueArticle";
-import { moveArticleSources } from "@/domain/concepts/moveArticleSources";
+import { moveArticleSources } from "@/domain/concepts/sources/moveArticleSources";
 import { indexArticle } from "@/domain/search/indexArticle";
 import { moveArticleTags } from "@/domain/tags/moveArticleTags";
 import type { Article } from "@/models/article";

@@ -1,5 +1,5 @@
 import { normalizeTitle } from "@/domain/articles/articleTitles";
-import { realignArticleExcerpts } from "@/domain/concepts/realignArticleExcerpts";
+import { realignArticleExcerpts } from "@/domain/concepts/sources/realignArticleExcerpts";
 import { indexArticle } from "@/domain/search/indexArticle";
 import { hasReplaceableTitle, type Article } from "@/models/article";
 import type { ChangeOrigin } from "@/models/record";

@@ -5,8 +5,8 @@ import { runPendingRepairs } from "@/domain/sync/runPendingRepairs";
 import type { RecordCounts } from "@/models/backup";
 import type { Database, Transaction } from "@/storage/database";
 
-/** The share of the progress that the merge takes. The rest is for the repairs, mostly for the search index. */
-const MERGE_PROGRESS_SHARE = 0.4;
+/** The fraction of the progress that the merge takes. The rest is for the repairs, mostly for the search index. */
+const MERGE_PROGRESS_FRACTION = 0.4;
 
 const REPORTED_INSERTION_LIMIT = 500;
 
@@ -23,12 +23,12 @@ export async function restoreBackup({
     const { counts } = await database.runTransaction((transaction) =>
         mergeBackup(limitReportedChanges(transaction), {
             ...source,
-            onProgress: (fraction) => onProgress?.(fraction * MERGE_PROGRESS_SHARE),
+            onProgress: (fraction) => onProgress?.(fraction * MERGE_PROGRESS_FRACTION),
         }),
     );
     await runPendingRepairs(database, {
         signal,
-        onProgress: (fraction) => onProgress?.(MERGE_PROGRESS_SHARE + fraction * (1 - MERGE_PROGRESS_SHARE)),
+        onProgress: (fraction) => onProgress?.(MERGE_PROGRESS_FRACTION + fraction * (1 - MERGE_PROGRESS_FRACTION)),
     });
     if (signal?.aborted) {
         // The records have committed, so a cancellation only ends the wait for the repairs.

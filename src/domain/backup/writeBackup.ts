@@ -8,6 +8,7 @@ import { RECORD_TYPES } from "@/models/recordTypes";
 import { RECORD_FORMAT_VERSION } from "@/models/recordVersion";
 import type { Database, Transaction } from "@/storage/database";
 import { countRecords, listRecordBatch } from "@/storage/recordVersions";
+import { sumValues } from "@/utils/lists/sumValues";
 
 type WriteBackupOptions = TaskControls & { database: Database; files: Pick<FileStore, "createExportFile"> };
 
@@ -40,7 +41,7 @@ async function writeContent(
     for (const type of RECORD_TYPES) {
         counts[type] = await countRecords(transaction, type);
     }
-    const totalCount = Object.values(counts).reduce((sum, count) => sum + count);
+    const totalCount = sumValues(Object.values(counts));
 
     await writeLines(writer, [
         { format: BACKUP_FORMAT_NAME, formatVersion: RECORD_FORMAT_VERSION, createdAt: transaction.timestamp },

@@ -3,7 +3,7 @@ import { countRequestTokens, fitAnswerRequest } from "@/domain/chat/fitAnswerReq
 import { ModelError } from "@/models/errors";
 import type { AnswerRequest } from "@/models/systemAI";
 import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
-import { CITED_SEGMENT, createChat, QUESTION, TIDES_TEXT } from "@test/chatFixtures";
+import { CITED_SEGMENT, createChat, QUESTION, TIDES_TEXT } from "@test/fixtures/chatFixtures";
 import { insertIndexedArticle } from "@test/insertIndexedArticle";
 
 describe("the request", () => {

@@ -4,7 +4,7 @@ import type { ChatThreadDetail } from "@/models/chat";
 import { LIMITS } from "@/models/limits";
 import { listChatMessages } from "@/storage/chatMessages";
 import { getArticleTitles } from "@/storage/chatSources";
-import type { Database, Queryable } from "@/storage/database";
+import type { Database, Queryable, Transaction } from "@/storage/database";
 import { deleteRecord, findRecord, updateRecord } from "@/storage/records";
 import { collapseWhitespace } from "@/utils/text/collapseWhitespace";
 
@@ -38,9 +38,14 @@ export async function renameThread(database: Database, threadId: string, input: 
 /** Deletes a thread with its messages. */
 export function deleteThread(database: Database, threadId: string): Promise<void> {
     return database.runTransaction(async (transaction) => {
-        for (const message of await listChatMessages(transaction, threadId)) {
-            await deleteRecord(transaction, "chatMessage", message.id, "system");
-        }
+        await deleteThreadMessages(transaction, threadId);
         await deleteRecord(transaction, "chatThread", threadId, "user");
     });
+}
+
+/** Deletes every message of a thread, also when the thread's row is already gone. */
+export async function deleteThreadMessages(transaction: Transaction, threadId: string): Promise<void> {
+    for (const message of await listChatMessages(transaction, threadId)) {
+        await deleteRecord(transaction, "chatMessage", message.id, "system");
+    }
 }

@@ -1,4 +1,4 @@
-import { listNameKeys, listNames } from "@/domain/concepts/conceptNames";
+import { listNameKeys, listNames } from "@/domain/concepts/names/conceptNames";
 import type { Concept, ConceptNames } from "@/models/concept";
 import type { Language } from "@/models/language";
 import type { ChangeOrigin } from "@/models/record";

@@ -1,8 +1,8 @@
-import { selectAliases } from "@/domain/concepts/conceptNames";
 import { updateConcept, type ConceptChanges } from "@/domain/concepts/conceptRecords";
-import { getNameKey } from "@/domain/concepts/getNameKey";
-import { getMergeRoot } from "@/domain/concepts/mergeChain";
-import { requestRefresh } from "@/domain/concepts/requestRefresh";
+import { requestRefresh } from "@/domain/concepts/content/requestRefresh";
+import { getMergeRoot } from "@/domain/concepts/merging/mergeRoots";
+import { selectAliases } from "@/domain/concepts/names/conceptNames";
+import { getNameKey } from "@/domain/concepts/names/getNameKey";
 import { normalizeText, validateText } from "@/domain/validateText";
 import { ConceptError, type Concept } from "@/models/concept";
 import { LIMITS } from "@/models/limits";

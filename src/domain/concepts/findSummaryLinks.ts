@@ -1,5 +1,5 @@
-import { listNames } from "@/domain/concepts/conceptNames";
-import { isAcronym } from "@/domain/concepts/getNameKey";
+import { listNames } from "@/domain/concepts/names/conceptNames";
+import { isAcronym } from "@/domain/concepts/names/getNameKey";
 import type { ConceptNames, SummaryLink } from "@/models/concept";
 import { escapeRegExp } from "@/utils/text/escapeRegExp";
 

@@ -1,5 +1,5 @@
 import { updateConcept } from "@/domain/concepts/conceptRecords";
-import { getMergeRoot } from "@/domain/concepts/mergeChain";
+import { getMergeRoot } from "@/domain/concepts/merging/mergeRoots";
 import type { Database } from "@/storage/database";
 import { deleteConceptJob } from "@/storage/jobs";
 

@@ -1,6 +1,6 @@
-import { listCitedArticleIds } from "@/domain/concepts/conceptContent";
+import { listCitedArticleIds } from "@/domain/concepts/content/conceptContent";
 import { findSummaryLinks } from "@/domain/concepts/findSummaryLinks";
-import { findMergeRoot } from "@/domain/concepts/mergeChain";
+import { findMergeRoot } from "@/domain/concepts/merging/mergeRoots";
 import type { Concept, ConceptPage, KeyPoint, NumberedKeyPoint, NumberedSource } from "@/models/concept";
 import { listRelatedConcepts } from "@/storage/conceptLinks";
 import { listSourcesWithArticles } from "@/storage/conceptSources";

@@ -1,4 +1,4 @@
-import { getSingleUnitKey, getSingularStem, isAcronym, splitNameUnits } from "@/domain/concepts/getNameKey";
+import { getSingleUnitKey, getSingularStem, isAcronym, splitNameUnits } from "@/domain/concepts/names/getNameKey";
 import { isCjkWord, splitWords } from "@/utils/text/tokenizeText";
 
 const FUNCTION_WORDS = new Set(

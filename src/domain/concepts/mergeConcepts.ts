@@ -1,5 +1,5 @@
-import { absorbConcept } from "@/domain/concepts/absorbConcept";
-import { getMergeRoot } from "@/domain/concepts/mergeChain";
+import { absorbConcept } from "@/domain/concepts/merging/absorbConcept";
+import { getMergeRoot } from "@/domain/concepts/merging/mergeRoots";
 import type { Database } from "@/storage/database";
 
 /** Moves the sources, links and names of `mergedConceptId` to `targetConceptId`. Throws `ConceptError`. */

@@ -1,7 +1,7 @@
 import { updateConcept } from "@/domain/concepts/conceptRecords";
-import { getMergeRoot } from "@/domain/concepts/mergeChain";
-import { requestRefresh } from "@/domain/concepts/requestRefresh";
-import { removeEmptyConcept } from "@/domain/concepts/sourceRecords";
+import { requestRefresh } from "@/domain/concepts/content/requestRefresh";
+import { getMergeRoot } from "@/domain/concepts/merging/mergeRoots";
+import { removeEmptyConcept } from "@/domain/concepts/sources/sourceRecords";
 import { hasSources } from "@/storage/conceptSources";
 import type { Database } from "@/storage/database";
 

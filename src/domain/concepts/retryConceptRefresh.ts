@@ -1,5 +1,5 @@
-import { getMergeRoot } from "@/domain/concepts/mergeChain";
-import { requestRefresh } from "@/domain/concepts/requestRefresh";
+import { requestRefresh } from "@/domain/concepts/content/requestRefresh";
+import { getMergeRoot } from "@/domain/concepts/merging/mergeRoots";
 import type { Database } from "@/storage/database";
 
 /** Replaces a failed or waiting refresh with one that runs at once. Throws `ConceptError`. */

@@ -1,4 +1,5 @@
 import type { PageBlock } from "@/domain/extraction/pageBlock";
+import { sumValues } from "@/utils/lists/sumValues";
 import { collapseWhitespace } from "@/utils/text/collapseWhitespace";
 
 type BlockStyle = Pick<PageBlock, "kind" | "prefix">;
@@ -122,6 +123,6 @@ function createTableRow(row: Element): PageBlock | null {
     if (textLength === 0 || cellTexts.some((text) => text.length > MAX_TABLE_CELL_LENGTH)) {
         return null;
     }
-    const linkLength = cells.flat().reduce((sum, block) => sum + block.linkDensity * block.text.length, 0);
+    const linkLength = sumValues(cells.flat().map((block) => block.linkDensity * block.text.length));
     return { kind: "tableRow", prefix: "", text: `| ${cellTexts.join(" | ")} |`, linkDensity: linkLength / textLength };
 }

@@ -14,7 +14,7 @@ const MAX_LINK_DENSITY = 0.8;
 const MAX_TRAILING_LINK_DENSITY = 0.3;
 /** An address that is written out, or a full sentence, is the author's text even when all of it is a link. */
 const AUTHORED_LINK_TEXT = /https?:\/\/|www\.|[^.][.。]$/;
-/** No rule that goes by wording removes a block wider than this. */
+/** No phrase pattern removes a block wider than this. */
 const MAX_NOTICE_WIDTH = 300;
 /** A heading such as "About the author" ends the article only when this fraction of the text precedes it. */
 const MIN_ARTICLE_FRACTION = 0.7;
@@ -24,7 +24,7 @@ export function filterBlocks(blocks: PageBlock[], title: string): PageBlock[] {
     const contentBlocks = removeTrailingSections(blocks).filter(
         (block, index) => !isNavigation(block) && !isLabel(block) && !isLinkListHeading(blocks, index),
     );
-    return trimEnd(trimStart(contentBlocks, title));
+    return removePostamble(removePreamble(contentBlocks, title));
 }
 
 function removeTrailingSections(blocks: PageBlock[]): PageBlock[] {
@@ -39,14 +39,14 @@ function removeTrailingSections(blocks: PageBlock[]): PageBlock[] {
     return blocks;
 }
 
-function trimStart(blocks: PageBlock[], title: string): PageBlock[] {
+function removePreamble(blocks: PageBlock[], title: string): PageBlock[] {
     const isPreamble = (block: PageBlock): boolean =>
         (block.text === title && blocks.length > 1) || isPublicationLine(block) || isCallToAction(block);
     const bodyStart = blocks.findIndex((block) => isProse(block) && !isPreamble(block));
     return blocks.filter((block, index) => index >= bodyStart || !isPreamble(block));
 }
 
-function trimEnd(blocks: PageBlock[]): PageBlock[] {
+function removePostamble(blocks: PageBlock[]): PageBlock[] {
     const lastIndex = blocks.findLastIndex((block) => !isPostamble(block));
     return blocks.slice(0, lastIndex + 1);
 }

@@ -58,7 +58,7 @@ function hasInterstitialMessage(page: ExtractedPage, interstitial: Interstitial)
     return !isArticleOnSubject && isInterstitialText(blocks, interstitial);
 }
 
-/** Extraction removes dialogs and forms. When it leaves next to nothing, the reason is in what it removed. */
+/** Extraction removes dialogs and forms. When it leaves almost no text, the reason is in what it removed. */
 function findRemnantRefusalCode(html: string, hasSentence: boolean): ProcessingErrorCode | null {
     const { body } = parseHtml(html);
     const pageBlocks = collectBlocks(body).filter((block) => block.linkDensity < 1);

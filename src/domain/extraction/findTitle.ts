@@ -13,15 +13,16 @@ const MAX_SITE_NAME_FRACTION = 0.5;
 /** Returns the headline of a page without the site's name, or an empty string when it has none. */
 export function findTitle(page: Document, url: string): string {
     const headingElements = [...page.querySelectorAll("h1, h2")];
-    const siteKeys = new Set(findSiteNames(page, headingElements, url).map(getKey));
-    const isHeadline = (text: string): boolean => getKey(text) !== "" && !siteKeys.has(getKey(text));
+    const siteKeys = new Set(findSiteNames(page, headingElements, url).map(getComparisonKey));
+    const isHeadline = (text: string): boolean =>
+        getComparisonKey(text) !== "" && !siteKeys.has(getComparisonKey(text));
     const headings = headingElements.map(readText).filter(isHeadline);
     const declaredTitles = [readMetaContent(page, "og:title"), readText(page.querySelector("title"))];
     const headlines = declaredTitles.map((title) => removeSiteName(title, siteKeys)).filter(isHeadline);
 
-    const headlineKeys = headlines.map(getKey);
+    const headlineKeys = headlines.map(getComparisonKey);
     const confirmedHeading = headings.find((heading) => {
-        const headingKey = getKey(heading);
+        const headingKey = getComparisonKey(heading);
         return headlineKeys.some(
             (key) => key.includes(headingKey) && headingKey.length > key.length * MIN_HEADING_FRACTION,
         );
@@ -41,8 +42,8 @@ function findSiteNames(page: Document, headings: Element[], url: string): string
 function removeSiteName(title: string, siteKeys: Set<string>): string {
     // Segments and separators alternate.
     const parts = title.split(TITLE_SEPARATOR);
-    const start = siteKeys.has(getKey(parts[0] ?? "")) ? 2 : 0;
-    const end = siteKeys.has(getKey(parts.at(-1) ?? "")) ? -2 : parts.length;
+    const start = siteKeys.has(getComparisonKey(parts[0] ?? "")) ? 2 : 0;
+    const end = siteKeys.has(getComparisonKey(parts.at(-1) ?? "")) ? -2 : parts.length;
     return parts.slice(start, end).join("");
 }
 
@@ -54,7 +55,7 @@ function removeShortSuffixes(title: string): string {
     return isSiteSuffix ? removeShortSuffixes(remainder) : title;
 }
 
-function getKey(text: string): string {
+function getComparisonKey(text: string): string {
     return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
 }
 

@@ -1,7 +1,6 @@
 import type { PageBlock } from "@/domain/extraction/pageBlock";
 import { joinBlocks } from "@/utils/text/joinBlocks";
-
-const CODE_FENCE = "```";
+import { CODE_FENCE } from "@/utils/text/parseBlocks";
 
 /** Writes blocks in the article text format that `parseBlocks` reads. */
 export function formatBlocks(blocks: PageBlock[]): string {

@@ -2,6 +2,7 @@ import { joinWrappedLines } from "@/domain/extraction/joinWrappedLines";
 import { normalizeText } from "@/domain/validateText";
 import { ProcessingError } from "@/models/errors";
 import { LIMITS } from "@/models/limits";
+import { sumValues } from "@/utils/lists/sumValues";
 
 /** The number of lines at the top and at the bottom of a page that can be a header or a footer. */
 const MARGIN_LINE_COUNT = 3;
@@ -27,7 +28,7 @@ const PAGE_NUMBER_PATTERNS = [
  * Throws `ProcessingError` at once when they are far above the limit of extracted text.
  */
 export function joinPdfPages(pageTexts: string[]): string {
-    const inputLength = pageTexts.reduce((sum, pageText) => sum + pageText.length, 0);
+    const inputLength = sumValues(pageTexts.map((pageText) => pageText.length));
     if (inputLength > MAX_INPUT_LENGTH) {
         throw new ProcessingError("extractedTextTooLong", `inputLength ${inputLength} exceeds ${MAX_INPUT_LENGTH}`);
     }

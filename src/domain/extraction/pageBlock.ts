@@ -1,3 +1,4 @@
+import { sumValues } from "@/utils/lists/sumValues";
 import { getDisplayWidth } from "@/utils/text/getDisplayWidth";
 import type { BlockKind } from "@/utils/text/parseBlocks";
 
@@ -25,5 +26,5 @@ export function isProse({ kind, text }: PageBlock): boolean {
 
 /** Returns the summed display width of `blocks`. */
 export function getTotalWidth(blocks: PageBlock[]): number {
-    return blocks.reduce((width, block) => width + getDisplayWidth(block.text), 0);
+    return sumValues(blocks.map((block) => getDisplayWidth(block.text)));
 }

@@ -86,7 +86,7 @@ function isInsideSentence(element: Element): boolean {
     return hasText(previousSibling) || hasText(nextSibling) || startsInlineParent;
 }
 
-/** Returns the wrapper that holds only `image` and one short line after it, which is a figure in all but name. */
+/** Returns the wrapper that holds only `image` and one short line after it: a figure without the <figure> tag. */
 function findUnmarkedFigure(image: Element): Element | null {
     let figure = image;
     while (figure.textContent.trim() === "") {

@@ -1,7 +1,5 @@
-import { normalizeText } from "@/domain/validateText";
+import { normalizeExtractedText } from "@/domain/extraction/normalizeExtractedText";
 import { ProcessingError } from "@/models/errors";
-import { LIMITS } from "@/models/limits";
-import { countCodePoints } from "@/utils/text/codePoints";
 
 /** U+FFFD, or a three-byte UTF-8 sequence of a CJK character that was decoded as windows-1252. */
 const DECODING_ERROR = /\uFFFD|[ã-í][\u0080-\u00BFŒœŠšŸŽžƒˆ˜\u2013-\u203A€™]{2}/g;
@@ -9,13 +7,9 @@ const MAX_DECODING_ERROR_RATIO = 0.01;
 
 /** Returns the text of a page in normalized form. Throws `ProcessingError` when it is empty, too long or garbled. */
 export function validateExtractedText(extractedText: string): string {
-    const text = normalizeText(extractedText);
+    const text = normalizeExtractedText(extractedText);
     if (text === "") {
         throw new ProcessingError("pageNotArticle", "extractedText is empty");
-    }
-    if (countCodePoints(text) > LIMITS.extractedCharacters) {
-        const message = `extractedText has more than ${LIMITS.extractedCharacters} characters`;
-        throw new ProcessingError("extractedTextTooLong", message);
     }
     const errorCount = text.match(DECODING_ERROR)?.length ?? 0;
     if (errorCount > text.length * MAX_DECODING_ERROR_RATIO) {

@@ -14,8 +14,8 @@ type PreviewRequest = TaskControls & { database: Queryable; files: FileStore; ur
 
 const VALIDATION_BATCH_SIZE = 250;
 const MAX_TAG_COUNT = 100;
-/** The share of the progress bar for reading the file. Parsing the URLs takes the rest. */
-const READING_SHARE = 0.2;
+/** The fraction of the progress bar for reading the file. Parsing the URLs takes the rest. */
+const READING_FRACTION = 0.2;
 /** Leaves room for notes and headings in a file that has as many links as the limit allows. */
 const MAX_ROW_COUNT = 2 * LIMITS.importLinks;
 
@@ -36,7 +36,7 @@ export async function previewLinkImport(request: PreviewRequest): Promise<LinkIm
             unusableRows.push({ rowNumber: row.rowNumber, text: normalizeTitle(`${row.title} ${row.url}`) });
         }
         if (index % VALIDATION_BATCH_SIZE === 0) {
-            await reportProgress(request, READING_SHARE + ((1 - READING_SHARE) * index) / rows.length);
+            await reportProgress(request, READING_FRACTION + ((1 - READING_FRACTION) * index) / rows.length);
         }
     }
 
@@ -58,7 +58,7 @@ async function collectRows(request: PreviewRequest): Promise<LinkRow[]> {
         rows = rows.concat(newRows);
         linkCount += newRows.filter((row) => row.url.startsWith("http")).length;
         checkLimits(linkCount, rows.length);
-        await reportProgress(request, READING_SHARE * fraction);
+        await reportProgress(request, READING_FRACTION * fraction);
     });
     return rows;
 }

@@ -2,7 +2,6 @@ import fc from "fast-check";
 
 import { deleteArticle } from "@/domain/articles/deleteArticle";
 import { indexArticle } from "@/domain/search/indexArticle";
-import { searchArticles } from "@/domain/search/searchArticles";
 import { splitPassages } from "@/domain/search/splitPassages";
 import type { Database } from "@/storage/database";
 import { updateRecord, type RecordChanges } from "@/storage/records";
@@ -10,10 +9,7 @@ import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import { createNodeSqliteDriver, openNodeConnection } from "@test/createNodeSqliteDriver";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { insertIndexedArticle } from "@test/insertIndexedArticle";
-
-function searchLibrary(database: Database, query: string): Promise<string[]> {
-    return searchArticles(database, { query, tagId: null, limit: 10 });
-}
+import { searchLibrary } from "@test/searchLibrary";
 
 function updateAndIndex(database: Database, articleId: string, changes: RecordChanges<"article">): Promise<void> {
     return database.runTransaction(async (transaction) => {

@@ -9,12 +9,9 @@ import { listArticleTags } from "@/storage/articleTags";
 import type { Database } from "@/storage/database";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { insertIndexedArticle } from "@test/insertIndexedArticle";
+import { searchLibrary } from "@test/searchLibrary";
 
 const FILLER_PARAGRAPHS = "Filler text of no interest.\n\n".repeat(100);
-
-function searchLibrary(database: Database, query: string): Promise<string[]> {
-    return searchArticles(database, { query, tagId: null, limit: 10 });
-}
 
 async function createLibrary(fields: Parameters<typeof insertIndexedArticle>[1]): Promise<Database> {
     const database = await createTestDatabase();

@@ -11,6 +11,7 @@ import { listMostUsedTags } from "@/storage/tags";
 import { findInvariantViolations } from "@test/findInvariantViolations";
 import { readLibrarySnapshot } from "@test/sync/readLibrarySnapshot";
 import { startDevicePair, syncDevices, type SyncDevice } from "@test/sync/startSyncDevice";
+import { getTagId } from "@test/tagFactories";
 
 async function listConcepts({ database }: SyncDevice) {
     const concepts = await selectRecords(database, "concept", "WHERE mergedInto IS NULL ORDER BY title");
@@ -25,10 +26,6 @@ async function listConcepts({ database }: SyncDevice) {
 
 async function getConceptId(device: SyncDevice, title: string): Promise<string> {
     return (await listConcepts(device)).find((concept) => concept.title === title)!.id;
-}
-
-async function getTagId({ database }: SyncDevice, name: string): Promise<string> {
-    return (await listMostUsedTags(database, 10)).find((tag) => tag.name === name)!.id;
 }
 
 async function expectConvergence(first: SyncDevice, second: SyncDevice): Promise<void> {
@@ -90,11 +87,11 @@ test("keeps the rename of a concept that another device has merged automatically
 
 test("keeps the rename of a tag that another device has merged automatically", async () => {
     const [phone, tablet] = await sortByRecordId(await startPairWithEqualConcepts(), (device) =>
-        getTagId(device, "Ocean"),
+        getTagId(device.database, "Ocean"),
     );
     await tablet.syncEngine.syncNow();
     await phone.syncEngine.syncNow();
-    await renameTag(tablet.database, await getTagId(tablet, "Ocean"), "Sea");
+    await renameTag(tablet.database, await getTagId(tablet.database, "Ocean"), "Sea");
 
     await expectConvergence(tablet, phone);
 
@@ -121,7 +118,7 @@ test("leaves one tag after opposite merges", async () => {
     const [phone, tablet] = await startDevicePair();
     await attachTag(phone.database, await phone.saveArticle("The tide rises."), "Sea");
     await syncDevices(phone, tablet);
-    const [oceanId, seaId] = [await getTagId(phone, "Ocean"), await getTagId(phone, "Sea")];
+    const [oceanId, seaId] = [await getTagId(phone.database, "Ocean"), await getTagId(phone.database, "Sea")];
     await mergeTags(phone.database, oceanId, seaId);
     await mergeTags(tablet.database, seaId, oceanId);
 

@@ -1,6 +1,10 @@
-import { absorbConcept } from "@/domain/concepts/absorbConcept";
-import { getUserWrittenContent, listCitedArticleIds } from "@/domain/concepts/conceptContent";
-import { findMergeRoot } from "@/domain/concepts/mergeChain";
+import {
+    getUserWrittenContent,
+    listCitedArticleIds,
+    listUsedArticleIds,
+} from "@/domain/concepts/content/conceptContent";
+import { absorbConcept } from "@/domain/concepts/merging/absorbConcept";
+import { findMergeRoot } from "@/domain/concepts/merging/mergeRoots";
 import type { MergeOutcome } from "@/domain/sync/listRepairs";
 import type { Concept } from "@/models/concept";
 import type { Tag } from "@/models/tag";
@@ -55,7 +59,7 @@ async function recoverMergedSummary(transaction: Transaction, versions: Concept[
 
 /** Requests a refresh when the discarded page cited a current source that the kept page was not generated from. */
 async function recoverKeyPoints(transaction: Transaction, kept: Concept, discarded: Concept): Promise<void> {
-    const coveredIds = new Set([...listCitedArticleIds(kept.keyPoints), ...kept.summaryArticleIds]);
+    const coveredIds = new Set(listUsedArticleIds(kept));
     const uncoveredIds = listCitedArticleIds(discarded.keyPoints).filter((articleId) => !coveredIds.has(articleId));
     if (uncoveredIds.length === 0) {
         return;

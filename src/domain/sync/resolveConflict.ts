@@ -1,4 +1,4 @@
-import { selectAliases } from "@/domain/concepts/conceptNames";
+import { selectAliases } from "@/domain/concepts/names/conceptNames";
 import type { Article } from "@/models/article";
 import type { Concept } from "@/models/concept";
 import { getRevision, type RecordVersion } from "@/models/recordVersion";

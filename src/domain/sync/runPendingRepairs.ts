@@ -1,5 +1,7 @@
-import { repairConcepts } from "@/domain/concepts/repairConcepts";
-import { requestRefresh } from "@/domain/concepts/requestRefresh";
+import { deleteThreadMessages } from "@/domain/chat/threads";
+import { requestRefresh } from "@/domain/concepts/content/requestRefresh";
+import { repairConcepts } from "@/domain/concepts/repair/repairConcepts";
+import type { TaskControls } from "@/domain/reportProgress";
 import { indexArticle } from "@/domain/search/indexArticle";
 import {
     repairOrphanedSources,
@@ -9,14 +11,14 @@ import {
 } from "@/domain/sync/articleRepairs";
 import { repairTags } from "@/domain/tags/repairTags";
 import { PRIORITIES } from "@/models/job";
-import { listChatMessages } from "@/storage/chatMessages";
 import type { Database, Transaction } from "@/storage/database";
 import { countPendingRepairs, REPAIR_KINDS, takePendingRepairs, type RepairKind } from "@/storage/pendingRepairs";
-import { deleteRecord, findRecord } from "@/storage/records";
+import { findRecord } from "@/storage/records";
 import { listTombstones } from "@/storage/tombstones";
 import { waitForDelay } from "@/utils/async/waitForDelay";
+import { sumValues } from "@/utils/lists/sumValues";
 
-type RepairOptions = { kinds?: readonly RepairKind[]; signal?: AbortSignal; onProgress?: (fraction: number) => void };
+type RepairOptions = TaskControls & { kinds?: readonly RepairKind[] };
 
 /** Screens wait for the database while a batch runs. */
 const REPAIR_BATCH_SIZE = 20;
@@ -39,7 +41,7 @@ export async function runPendingRepairs(
     { kinds = REPAIR_KINDS, signal, onProgress }: RepairOptions = {},
 ): Promise<void> {
     const countsByKind = await countPendingRepairs(database, kinds);
-    const totalCount = [...countsByKind.values()].reduce((sum, count) => sum + count, 0);
+    const totalCount = sumValues([...countsByKind.values()]);
     let completedCount = 0;
     for (const kind of kinds.filter((candidate) => countsByKind.has(candidate))) {
         while (!signal?.aborted) {
@@ -62,9 +64,7 @@ async function runRepairBatch(transaction: Transaction, kind: RepairKind): Promi
 
 async function repairDeletedThreads(transaction: Transaction, threadIds: string[]): Promise<void> {
     for (const tombstone of await listTombstones(transaction, "chatThread", threadIds)) {
-        for (const message of await listChatMessages(transaction, tombstone.id)) {
-            await deleteRecord(transaction, "chatMessage", message.id, "system");
-        }
+        await deleteThreadMessages(transaction, tombstone.id);
     }
 }
 

@@ -1,5 +1,5 @@
-import { collectMergedArticleTags } from "@/domain/tags/collectMergedArticleTags";
 import { getCurrentTag } from "@/domain/tags/getCurrentTag";
+import { moveMergedArticleTags } from "@/domain/tags/moveMergedArticleTags";
 import type { Database } from "@/storage/database";
 import { updateRecord } from "@/storage/records";
 
@@ -15,6 +15,6 @@ export function mergeTags(database: Database, mergedTagId: string, targetTagId: 
             await updateRecord(transaction, "tag", targetTag.id, { hidden: false }, "user");
         }
         await updateRecord(transaction, "tag", mergedTag.id, { mergedInto: targetTag.id }, "user");
-        await collectMergedArticleTags(transaction, targetTag.id, "user");
+        await moveMergedArticleTags(transaction, targetTag.id, "user");
     });
 }

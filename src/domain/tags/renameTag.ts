@@ -1,5 +1,5 @@
-import { collectMergedArticleTags } from "@/domain/tags/collectMergedArticleTags";
 import { getCurrentTag } from "@/domain/tags/getCurrentTag";
+import { moveMergedArticleTags } from "@/domain/tags/moveMergedArticleTags";
 import { validateTagName } from "@/domain/tags/tagNames";
 import type { TagLabel } from "@/models/tag";
 import type { Database } from "@/storage/database";
@@ -26,7 +26,7 @@ export async function renameTag(database: Database, tagId: string, input: string
             }
             // No screen lists a tag without articles, so it is merged without a confirmation.
             await updateRecord(transaction, "tag", otherTag.id, { mergedInto: tag.id }, "user");
-            await collectMergedArticleTags(transaction, tag.id, "user");
+            await moveMergedArticleTags(transaction, tag.id, "user");
         }
 
         const formerNames = [...tag.formerNames, tag.name].filter(

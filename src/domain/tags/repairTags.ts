@@ -1,6 +1,6 @@
 import { selectSurvivor } from "@/domain/mergeChains";
-import { collectMergedArticleTags } from "@/domain/tags/collectMergedArticleTags";
 import { getCurrentTag } from "@/domain/tags/getCurrentTag";
+import { moveMergedArticleTags } from "@/domain/tags/moveMergedArticleTags";
 import type { Tag } from "@/models/tag";
 import type { Transaction } from "@/storage/database";
 import { findRecordHeader, updateRecord } from "@/storage/records";
@@ -39,5 +39,5 @@ async function repairCurrentTag(transaction: Transaction, tag: Tag): Promise<voi
     if (!survivor.hidden && duplicates.some((duplicate) => duplicate.hidden)) {
         await updateRecord(transaction, "tag", survivor.id, { hidden: true }, "system");
     }
-    await collectMergedArticleTags(transaction, survivor.id, "system");
+    await moveMergedArticleTags(transaction, survivor.id, "system");
 }

@@ -11,7 +11,7 @@ export type TextBlock = TextRange & {
     text: string;
 };
 
-const CODE_FENCE = "```";
+export const CODE_FENCE = "```";
 
 const PREFIX_PATTERNS: [BlockKind, RegExp][] = [
     ["heading", /^#{1,6} +/],

@@ -5,7 +5,7 @@ import {
     getTotalWeight,
 } from "@/domain/chat/retrieval/extractKeywords";
 import { retrievePassageIds } from "@/domain/chat/retrieval/retrievePassageIds";
-import { findMentionedConcepts } from "@/domain/concepts/findMentionedConcepts";
+import { findMentionedConcepts } from "@/domain/concepts/names/findMentionedConcepts";
 import type { RetrievedExcerpt } from "@/models/chat";
 import { listConceptExcerpts } from "@/storage/chatSources";
 import type { Queryable } from "@/storage/database";

@@ -1,5 +1,5 @@
-import { generateConceptContent } from "@/domain/concepts/generateConceptContent";
-import { publishConceptContent } from "@/domain/concepts/publishConceptContent";
+import { generateConceptContent } from "@/domain/concepts/content/generateConceptContent";
+import { publishConceptContent } from "@/domain/concepts/content/publishConceptContent";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 
 /** Regenerates the concept's summary and key points from its current sources. */

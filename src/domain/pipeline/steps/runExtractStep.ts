@@ -1,8 +1,8 @@
 import { markArticleQueued } from "@/domain/articles/updateArticleState";
 import { writeArticleText, type ArticleContent } from "@/domain/articles/writeArticleText";
 import { joinPdfPages } from "@/domain/extraction/joinPdfPages";
+import { normalizeExtractedText } from "@/domain/extraction/normalizeExtractedText";
 import { getArticleFileUri, readPdfPages } from "@/domain/pipeline/steps/articleFiles";
-import { normalizeExtractedText } from "@/domain/pipeline/steps/extractedText";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import { ProcessingError } from "@/models/errors";

@@ -1,6 +1,6 @@
 import { isModelError } from "@/domain/ai/isModelError";
-import { proposeConcepts } from "@/domain/concepts/proposeConcepts";
-import { publishConceptSources } from "@/domain/concepts/publishConceptSources";
+import { proposeConcepts } from "@/domain/concepts/sources/proposeConcepts";
+import { publishConceptSources } from "@/domain/concepts/sources/publishConceptSources";
 import { getOrganizedLength, loadStepInput, loadStepResult } from "@/domain/pipeline/steps/stepInput";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import { indexArticle } from "@/domain/search/indexArticle";

@@ -1,8 +1,8 @@
 import { writeArticleText } from "@/domain/articles/writeArticleText";
 import { joinPdfPages } from "@/domain/extraction/joinPdfPages";
 import { joinWrappedLines } from "@/domain/extraction/joinWrappedLines";
+import { normalizeExtractedText } from "@/domain/extraction/normalizeExtractedText";
 import { getArticleFileUri, readPdfPages } from "@/domain/pipeline/steps/articleFiles";
-import { normalizeExtractedText } from "@/domain/pipeline/steps/extractedText";
 import type { JobContext } from "@/domain/pipeline/workerTypes";
 import type { Article } from "@/models/article";
 import { ModelError, ProcessingError } from "@/models/errors";

@@ -24,7 +24,7 @@ export type SampleText = {
     tags?: string[];
 };
 
-export type SampleConcept = {
+type SampleConcept = {
     title: string;
     /** Defaults to `title`. */
     englishTitle?: string;

@@ -85,7 +85,7 @@ export function TypedInputForm({ kind, draft, onChangeDraft, onDone }: TypedInpu
                     errorMessage={errorMessage}
                     trailingControl={
                         draft === "" && (
-                            <TextButton label={t("common.paste")} className="justify-end" onPress={pasteDraft} />
+                            <TextButton label={t("common.paste")} className="justify-end py-2" onPress={pasteDraft} />
                         )
                     }
                 />

@@ -39,7 +39,7 @@ export function PhotoCapture(): ReactNode {
     if (status === "unavailable") {
         return (
             <EmptyState title={t("add.camera.unavailableTitle")} message={t("add.camera.unavailableMessage")}>
-                <Button label={t("common.retry")} onPress={() => setStatus("starting")} />
+                <Button label={t("common.retry")} icon="refresh-outline" onPress={() => setStatus("starting")} />
             </EmptyState>
         );
     }

@@ -83,7 +83,9 @@ export function ArticleReader({ article, excerpt, header, onScrollOffsetChange }
                 />
             </View>
             {/* The pinned toggle covers the hairline of the bar, and so becomes part of it. */}
-            {isTogglePinned && <View className="absolute top-0 -mt-px w-full border-b border-border">{toggle}</View>}
+            {isTogglePinned && (
+                <View className="absolute top-0 -mt-px w-full border-b border-border bg-background">{toggle}</View>
+            )}
         </View>
     );
 }

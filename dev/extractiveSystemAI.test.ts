@@ -1,8 +1,8 @@
 import { selectRecords } from "@/storage/records";
 import { createExtractiveSystemAI } from "@dev/extractiveSystemAI";
 import { createTestServices } from "@test/createTestServices";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
 import { startTestApp } from "@test/startTestApp";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const systemAI = createExtractiveSystemAI();
 const { signal } = new AbortController();

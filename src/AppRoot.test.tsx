@@ -3,7 +3,7 @@ import { render, screen } from "@testing-library/react-native";
 import { AppRoot } from "@/AppRoot";
 import * as domainModule from "@/utils/url/getDomain";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
 import { pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
 

@@ -4,9 +4,9 @@ import type { Services } from "@/models/services";
 import { createObservableValue } from "@/utils/async/createObservableValue";
 import { createMemoryFileStore } from "@dev/standIns/createMemoryFileStore";
 import { createMemoryShareInbox } from "@dev/standIns/createMemoryShareInbox";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createNodeSqliteDriver, openNodeConnection } from "@test/createNodeSqliteDriver";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 
 /** Creates the services of one simulated device. Its database outlives `stopApp`, so the app can be restarted. */
 export function createTestServices<Overrides extends Partial<Services>>(overrides: Overrides = {} as Overrides) {

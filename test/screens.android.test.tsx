@@ -3,14 +3,14 @@ import { DeviceEventEmitter, Modal } from "react-native";
 
 import { saveAnswer, saveQuestion } from "@/domain/chat/saveMessages";
 import { EMPTY_MESSAGE_CONTENT } from "@/models/chat";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { insertTestConcept } from "@test/factories/conceptFactories";
+import { insertTaggedArticle } from "@test/factories/tagFactories";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
-import { insertTaggedArticle } from "@test/tagFactories";
 
-jest.mock("expo-camera", () => jest.requireActual("@test/fakeCameraModule"));
+jest.mock("expo-camera", () => jest.requireActual("@test/fakes/fakeCameraModule"));
 
 /** Renders a library with an article, a tag, a concept, a hidden concept and a chat, on a device without the AI. */
 async function renderPopulatedApp(pathPattern: string): Promise<void> {

@@ -4,10 +4,10 @@ import type { ConceptSummaryRequest, ProposedConcept } from "@/models/systemAI";
 import { listTopConcepts } from "@/storage/concepts";
 import { selectRecords } from "@/storage/records";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI, type FakeSystemAIOptions } from "@test/fakeSystemAI";
-import { listRequests } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { createFakeSystemAI, type FakeSystemAIOptions } from "@test/fakes/fakeSystemAI";
 import { startTestWorker } from "@test/startTestWorker";
+import { listRequests } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 type TestProposal = Partial<ProposedConcept> & { title: string };
 

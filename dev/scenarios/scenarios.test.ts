@@ -6,9 +6,9 @@ import { generateLargeLibrary, HUB_CONCEPT_ID } from "@dev/scenarios/large/gener
 import { loadSampleLibrary } from "@dev/scenarios/sample/loadSampleLibrary";
 import { SAMPLE_CONCEPTS } from "@dev/scenarios/sample/sampleContent";
 import { withSamplePages } from "@dev/scenarios/sample/withSamplePages";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createTestServices } from "@test/createTestServices";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
 import { findInvariantViolations } from "@test/findInvariantViolations";
 import type { Database } from "@/storage/database";
 

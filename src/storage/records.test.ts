@@ -3,7 +3,7 @@ import { listOutboxEntries } from "@/storage/outbox";
 import { deleteRecord, findRecord, insertRecord, updateRecord } from "@/storage/records";
 import { findTombstone } from "@/storage/tombstones";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
 
 function insertThread(transaction: Transaction) {
     return insertRecord(transaction, "chatThread", { id: "thread", title: "Tides", createdAt: 1 }, "user");

@@ -16,11 +16,6 @@ export function searchTags(queryable: Queryable, query: string, limit: number): 
     );
 }
 
-/** Returns the visible tags, most used first. */
-export function listMostUsedTags(queryable: Queryable, limit: number): Promise<TagSummary[]> {
-    return searchTags(queryable, "", limit);
-}
-
 /** Counts the visible tags. */
 export function countTags(queryable: Queryable): Promise<number> {
     return selectCount(queryable, `SELECT count(*) FROM tags WHERE ${IS_LISTED}`);

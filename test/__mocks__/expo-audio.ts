@@ -1,7 +1,7 @@
 // Jest substitutes this module for expo-audio, which cannot be imported without its native classes.
 import { useState } from "react";
 
-import { createFakePlayer, createFakeRecorder, type FakePlayer } from "@test/fakeAudioDevices";
+import { createFakePlayer, createFakeRecorder, type FakePlayer } from "@test/fakes/fakeAudioDevices";
 
 export const RecordingPresets = { HIGH_QUALITY: {} };
 export const setAudioModeAsync = jest.fn(async () => undefined);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
 
 async function addTextItem(text) {

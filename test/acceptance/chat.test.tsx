@@ -5,10 +5,10 @@ import { deleteArticle } from "@/domain/articles/deleteArticle";
 import { saveQuestion } from "@/domain/chat/saveMessages";
 import type { SystemAI } from "@/models/systemAI";
 import { COLORS } from "@/styles/colors";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
-import { insertIndexedArticle } from "@test/insertIndexedArticle";
+import { insertTestConcept } from "@test/factories/conceptFactories";
+import { insertIndexedArticle } from "@test/factories/insertIndexedArticle";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
 

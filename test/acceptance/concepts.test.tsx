@@ -8,10 +8,10 @@ import { PRIORITIES } from "@/models/job";
 import { listTopConcepts } from "@/storage/concepts";
 import { enqueueConceptRefresh, findJobByConceptId } from "@/storage/jobs";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
 import { startTestApp } from "@test/startTestApp";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const TIDE_ARTICLE = "At the coast\nThe sea is restless. Tides turn twice a day.";
 const SECOND_TIDE_ARTICLE = "For sailors\nCheck the table. Spring tides run highest.";

@@ -5,7 +5,7 @@ import type { AIAvailability } from "@/models/systemAI";
 import { getArticle } from "@/storage/articles";
 import { getSettings, updateSettings } from "@/storage/settings";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
 import { pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
 

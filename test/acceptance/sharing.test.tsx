@@ -3,9 +3,9 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { LIMITS } from "@/models/limits";
 import { updateSettings } from "@/storage/settings";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
+import { insertTaggedArticle, listTagCounts } from "@test/factories/tagFactories";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
-import { SHARED_PAGE_HTML } from "@test/sharedPage";
-import { insertTaggedArticle, listTagCounts } from "@test/tagFactories";
+import { SHARED_PAGE_HTML } from "@test/support/sharedPage";
 
 // As JSONEncoder writes targets/share/Manifest.swift: keys in any order, slashes escaped, nil properties omitted.
 const PAGE_MANIFEST = String.raw`{"kind":"url","fileName":"attachment.html","version":1,"url":"https:\/\/example.com\/tides","createdAt":1767225600000,"title":"Tides explained"}`;

@@ -4,9 +4,9 @@ import { deleteArticle } from "@/domain/articles/deleteArticle";
 import { addTagsByName } from "@/domain/tags/addTagsByName";
 import type { Database } from "@/storage/database";
 import { createTestServices } from "@test/createTestServices";
+import { insertTaggedArticle } from "@test/factories/tagFactories";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
-import { insertTaggedArticle } from "@test/tagFactories";
 
 /** Renders the app with the articles "Sourdough" and "Spring tides", whose IDs are "sourdough" and "tides". */
 async function renderTaggedLibrary(path: string): Promise<Database> {

@@ -5,7 +5,7 @@ import type {
     ConceptSummaryResult,
     ProposedConcept,
 } from "@/models/systemAI";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 
 const GERMAN_TITLES = { Tide: "Gezeiten", Moon: "Mond", Harbor: "Hafen", Current: "Strömung", Wind: "Wind" };
 

@@ -21,7 +21,7 @@ import {
     runWithFailingWrite,
     type Operation,
 } from "@test/reliability/writeFaults";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 // With fake timers, a yield to the event loop would never end.
 jest.mock("@/utils/async/waitForDelay", () => ({ waitForDelay: async () => {} }));

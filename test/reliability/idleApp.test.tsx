@@ -4,9 +4,9 @@ import { setSyncEnabled } from "@/domain/sync/setSyncEnabled";
 import { saveTextArticle } from "@/domain/articles/saveTextArticle";
 import { createFakeSyncStore } from "@dev/fakeSyncStore";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI, type FakeSystemAI } from "@test/fakeSystemAI";
-import { blockNextCall, TIDES_TEXT } from "@test/pipelineFixtures";
+import { createFakeSystemAI, type FakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { pressControl, renderApp } from "@test/renderApp";
+import { blockNextCall, TIDES_TEXT } from "@test/support/pipelineFixtures";
 
 jest.useFakeTimers();
 

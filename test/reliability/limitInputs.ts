@@ -5,8 +5,8 @@ import { addCorrection } from "@/domain/articles/addCorrection";
 import { saveFileArticle, type FileArticleInput } from "@/domain/articles/saveFileArticle";
 import { saveTextArticle } from "@/domain/articles/saveTextArticle";
 import type { createTestServices } from "@test/createTestServices";
-import { createLongText, TIDES_TEXT } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { createLongText, TIDES_TEXT } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const MEGABYTE = 1_000_000;
 const PARAGRAPH = `<p>${createLongText(8)}</p>`;

@@ -9,12 +9,12 @@ import { importLinks } from "@/domain/linkImport/importLinks";
 import { fetchWithoutCookies } from "@/services/network/fetchWithoutCookies";
 import { createFakeSyncStore } from "@dev/fakeSyncStore";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { createImportedLinks } from "@test/reliability/createImportedLinks";
 import { pressControl, renderApp } from "@test/renderApp";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
-import { SHARED_PAGE_HTML } from "@test/sharedPage";
 import { startTestApp } from "@test/startTestApp";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
+import { SHARED_PAGE_HTML } from "@test/support/sharedPage";
 
 const PAGE_WITH_SUBRESOURCES = SHARED_PAGE_HTML.replace(
     "</h1>",

@@ -1,12 +1,12 @@
 import { initializeApp } from "@/initializeApp";
 import { createFakeSyncStore, type FakeCloud } from "@dev/fakeSyncStore";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createNodeSqliteDriver, openNodeConnection } from "@test/createNodeSqliteDriver";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
-import { observeStatements } from "@test/observeStatements";
-import { TIDES_TEXT } from "@test/pipelineFixtures";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { readLibraryState } from "@test/reliability/readLibraryState";
+import { observeStatements } from "@test/support/observeStatements";
+import { TIDES_TEXT } from "@test/support/pipelineFixtures";
 
 export const GERMAN_PDF_URL = "https://example.com/tides.pdf";
 

@@ -1,11 +1,11 @@
 import { mergeConcepts } from "@/domain/concepts/mergeConcepts";
 import { mergeTags } from "@/domain/tags/mergeTags";
 import { listTopConcepts } from "@/storage/concepts";
-import { listMostUsedTags } from "@/storage/tags";
+import { searchTags } from "@/storage/tags";
 import { generateLargeLibrary, HUB_CONCEPT } from "@dev/scenarios/large/generateLargeLibrary";
 import { createNodeSqliteDriver } from "@test/createNodeSqliteDriver";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { observeStatements } from "@test/observeStatements";
+import { observeStatements } from "@test/support/observeStatements";
 
 // Each statement is an asynchronous native call on a phone, so a merge must not need one for each article.
 
@@ -29,10 +29,10 @@ test("merges a concept with 230 sources and 230 links in fewer than 60 statement
 
 test("merges a tag with 10 articles in fewer than 20 statements", async () => {
     const { database, onStatement } = await createObservedLibrary(230);
-    const [mergedTag, targetTag] = await listMostUsedTags(database, 2);
+    const [mergedTag, targetTag] = await searchTags(database, "", 2);
 
     await mergeTags(database, mergedTag.id, targetTag.id);
 
     expect(onStatement.mock.calls.length).toBeLessThan(20);
-    expect(await listMostUsedTags(database, 1)).toMatchObject([{ id: targetTag.id, articleCount: 20 }]);
+    expect(await searchTags(database, "", 1)).toMatchObject([{ id: targetTag.id, articleCount: 20 }]);
 });

@@ -1,7 +1,7 @@
 import { initializeApp } from "@/initializeApp";
 import { serializeError } from "@/models/errors";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { LIMIT_INPUTS } from "@test/reliability/limitInputs";
 
 // limits.test.ts runs this script in a child process. Its argument is the scale of the inputs.

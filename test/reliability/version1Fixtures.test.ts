@@ -9,13 +9,13 @@ import { findRecord, selectRecords } from "@/storage/records";
 import { getSettings } from "@/storage/settings";
 import { findTombstone } from "@/storage/tombstones";
 import { createMemoryFileStore } from "@dev/standIns/createMemoryFileStore";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createNodeSqliteDriver, openNodeConnection } from "@test/createNodeSqliteDriver";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createTestServices } from "@test/createTestServices";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
 import { findInvariantViolations } from "@test/findInvariantViolations";
-import { createArticleHtml } from "@test/pipelineFixtures";
 import { startTestApp } from "@test/startTestApp";
+import { createArticleHtml } from "@test/support/pipelineFixtures";
 
 // The fixtures stand for the data of existing installations. Never regenerate them: add a migration instead.
 

@@ -1,7 +1,7 @@
 import { addTagsByName } from "@/domain/tags/addTagsByName";
 import type { Database } from "@/storage/database";
-import { insertTestConcept } from "@test/conceptFactories";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { insertTestConcept } from "@test/factories/conceptFactories";
 
 const ARTICLES_PER_CONCEPT = 10;
 const TAG_COUNT = 20;

@@ -2,9 +2,9 @@ import { setSyncEnabled } from "@/domain/sync/setSyncEnabled";
 import { startSyncEngine } from "@/domain/sync/startSyncEngine";
 import { createFakeCloud, createFakeSyncStore } from "@dev/fakeSyncStore";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { startTestWorker } from "@test/startTestWorker";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 export type SyncDevice = Awaited<ReturnType<typeof startSyncDevice>>;
 

@@ -6,7 +6,7 @@ import type {
     NativeErrorCode,
     SystemAIModule,
 } from "@modules/system-ai/systemAIModule.types";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { answerPrompt, getTaskName, type TaskName } from "@test/systemAIModule/answerPrompt";
 
 export type Generation = GenerationRequest & { task: TaskName; promptTokenCount: number; exceedsContext: boolean };

@@ -3,7 +3,7 @@ import { listArticleConcepts } from "@/storage/conceptSources";
 import { findJobByArticleId } from "@/storage/jobs";
 import { listQueueFailures } from "@/storage/queueItems";
 import { parseBlocks } from "@/utils/text/parseBlocks";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { findInvariantViolations } from "@test/findInvariantViolations";
 import { createNativeError } from "@test/systemAIModule/createFakeSystemAIModule";
 import { startAdapterPipeline } from "@test/systemAIModule/startAdapterPipeline";

@@ -8,10 +8,10 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { saveUrlArticle } from "@/domain/articles/saveUrlArticle";
 import type { AIAvailability } from "@/models/systemAI";
 import { selectRecords } from "@/storage/records";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestServices } from "@test/createTestServices";
-import { createFakePlayer } from "@test/fakeAudioDevices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakePlayer } from "@test/fakes/fakeAudioDevices";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));

@@ -6,12 +6,12 @@ import { saveFileArticle } from "@/domain/articles/saveFileArticle";
 import { InputError } from "@/models/errors";
 import { selectRecords } from "@/storage/records";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { createFakePlayer, createFakeRecorder, RECORDING_URI } from "@test/fakeAudioDevices";
-import { PHOTO_URI } from "@test/fakeCameraModule";
+import { createFakePlayer, createFakeRecorder, RECORDING_URI } from "@test/fakes/fakeAudioDevices";
+import { PHOTO_URI } from "@test/fakes/fakeCameraModule";
 import { pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
 
-jest.mock("expo-camera", () => jest.requireActual("@test/fakeCameraModule"));
+jest.mock("expo-camera", () => jest.requireActual("@test/fakes/fakeCameraModule"));
 
 async function openCaptureScreen(path: "camera" | "recorder") {
     const services = createTestServices();

@@ -1,7 +1,7 @@
 import { createAvailabilityMonitor } from "@/domain/ai/createAvailabilityMonitor";
 import type { AIAvailability } from "@/models/systemAI";
 import { createObservableValue } from "@/utils/async/createObservableValue";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 
 function createServices(availability: AIAvailability) {
     return { systemAI: createFakeSystemAI({ availability }), isForeground: createObservableValue(true) };

@@ -1,7 +1,7 @@
 import { createModelScheduler } from "@/domain/ai/createModelScheduler";
 import { PRIORITIES } from "@/models/job";
 import { waitForDelay } from "@/utils/async/waitForDelay";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 
 const waitForever = () => new Promise<never>(() => {});
 

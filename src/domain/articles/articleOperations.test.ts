@@ -13,15 +13,15 @@ import { listCorrections } from "@/storage/corrections";
 import type { Database } from "@/storage/database";
 import { findJobByArticleId } from "@/storage/jobs";
 import { insertRecord, updateRecord } from "@/storage/records";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { findInvariantViolations } from "@test/findInvariantViolations";
-import { blockNextCall, createArticleHtml, listRequests, TIDES_TEXT } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
 import { startTestWorker } from "@test/startTestWorker";
+import { blockNextCall, createArticleHtml, listRequests, TIDES_TEXT } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const PAGE_URL = "https://example.com/tides";
 

@@ -1,7 +1,7 @@
 import { findSupportingText } from "@/domain/chat/findSupportingText";
 import { numberCitations } from "@/domain/chat/numberCitations";
 import { ModelError } from "@/models/errors";
-import { CITED_SEGMENT, createChat, QUESTION, UNCITED_SEGMENT } from "@test/fixtures/chatFixtures";
+import { CITED_SEGMENT, createChat, QUESTION, UNCITED_SEGMENT } from "@test/support/chatFixtures";
 
 describe("the answer", () => {
     test.each([

@@ -3,8 +3,8 @@ import { countRequestTokens, fitAnswerRequest } from "@/domain/chat/fitAnswerReq
 import { ModelError } from "@/models/errors";
 import type { AnswerRequest } from "@/models/systemAI";
 import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
-import { CITED_SEGMENT, createChat, QUESTION, TIDES_TEXT } from "@test/fixtures/chatFixtures";
-import { insertIndexedArticle } from "@test/insertIndexedArticle";
+import { insertIndexedArticle } from "@test/factories/insertIndexedArticle";
+import { CITED_SEGMENT, createChat, QUESTION, TIDES_TEXT } from "@test/support/chatFixtures";
 
 describe("the request", () => {
     test("a Japanese question retrieves an English article through its translation", async () => {

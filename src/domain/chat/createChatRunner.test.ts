@@ -1,7 +1,7 @@
 import { reopenLastQuestion } from "@/domain/chat/saveMessages";
 import { deleteThread, renameThread } from "@/domain/chat/threads";
 import { listChatThreads } from "@/storage/chatThreads";
-import { CITED_SEGMENT, createChat, QUESTION, TIDES_TEXT } from "@test/fixtures/chatFixtures";
+import { CITED_SEGMENT, createChat, QUESTION, TIDES_TEXT } from "@test/support/chatFixtures";
 
 describe("the thread", () => {
     test("is not created for a question of 501 characters", async () => {

@@ -1,7 +1,7 @@
 import { searchConcepts } from "@/domain/concepts/searchConcepts";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { insertTestConcept } from "@test/factories/conceptFactories";
 
 test.each([
     ["", "lastUpdated", ["睡眠", "Grid storage", "Wärmepumpe"]],

@@ -1,5 +1,5 @@
 import { extractArticle } from "@/domain/extraction/extractArticle";
-import { CLOSING, createArticle, extractBody, OPENING, url } from "@test/fixtures/extractionFixtures";
+import { CLOSING, createArticle, extractBody, OPENING, url } from "@test/support/extractionFixtures";
 
 describe("structure", () => {
     test.each([

@@ -2,7 +2,7 @@ import { ReadableStream } from "node:stream/web";
 
 import { fetchPage } from "@/domain/extraction/fetchPage";
 import type { PageFetch } from "@/models/services";
-import { createFakeFetch, type FakePage } from "@test/createFakeFetch";
+import { createFakeFetch, type FakePage } from "@test/fakes/createFakeFetch";
 
 const url = "https://example.com/tides";
 const SHIFT_JIS_TEXT = Buffer.from("93fa967b8cea", "hex");

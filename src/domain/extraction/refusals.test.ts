@@ -1,4 +1,4 @@
-import { createArticle, extractBody, OPENING } from "@test/fixtures/extractionFixtures";
+import { createArticle, extractBody, OPENING } from "@test/support/extractionFixtures";
 
 function matchErrorCode(code: string): Error {
     return expect.objectContaining({ code });

@@ -7,7 +7,7 @@ import { LinkImportError } from "@/models/linkImport";
 import type { Database } from "@/storage/database";
 import { createMemoryFileStore } from "@dev/standIns/createMemoryFileStore";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
 
 const uri = "file:///picked/export";
 const POCKET_CSV = "title,url,time_added,tags,status\nTides,https://example.com/t,1767323045,sea|Moon's pull,unread\n";

@@ -8,9 +8,9 @@ import { addTagsByName } from "@/domain/tags/addTagsByName";
 import messages from "@/i18n/locales/en/transfer.json";
 import type { Database } from "@/storage/database";
 import { createMemoryFileStore } from "@dev/standIns/createMemoryFileStore";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { insertTestConcept } from "@test/factories/conceptFactories";
 
 const EXPORT_OPTIONS = { labels: messages.noteLabels, exportedAt: new Date(2027, 0, 9).getTime() };
 

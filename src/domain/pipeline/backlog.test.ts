@@ -1,13 +1,13 @@
 import type { SqlValue } from "@/models/sqliteDriver";
 import { getQueueCounts } from "@/storage/jobCounts";
 import { listQueueFailures } from "@/storage/queueItems";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createNodeSqliteDriver, openNodeConnection } from "@test/createNodeSqliteDriver";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
-import { createArticleHtml } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { startTestWorker } from "@test/startTestWorker";
+import { createArticleHtml } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const PAGE_URL = "https://example.com/tides";
 

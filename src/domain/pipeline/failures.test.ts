@@ -6,12 +6,12 @@ import { countArticles, getArticle } from "@/storage/articles";
 import { getQueueCounts } from "@/storage/jobCounts";
 import { findJobByArticleId } from "@/storage/jobs";
 import { listQueueFailures } from "@/storage/queueItems";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
-import { blockNextCall, createArticleHtml, listRequests, TIDES_TEXT } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { startTestWorker } from "@test/startTestWorker";
+import { blockNextCall, createArticleHtml, listRequests, TIDES_TEXT } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const PAGE_URL = "https://example.com/tides";
 const MINUTE_MS = 60_000;

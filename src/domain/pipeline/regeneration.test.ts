@@ -11,10 +11,10 @@ import { findRegenerationProgress } from "@/storage/regenerationJobs";
 import { updateSettings } from "@/storage/settings";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
-import { blockNextCall, TIDES_TEXT } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { insertTestArticle } from "@test/factories/articleFactories";
 import { startTestWorker } from "@test/startTestWorker";
+import { blockNextCall, TIDES_TEXT } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 function setGenerationLanguage(database: Database, generationLang: Language): Promise<void> {
     return database.runTransaction((transaction) => updateSettings(transaction, { generationLang }));

@@ -6,12 +6,18 @@ import type { PageFetch } from "@/models/services";
 import { getArticle } from "@/storage/articles";
 import type { Database } from "@/storage/database";
 import { getQueueCounts } from "@/storage/jobCounts";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
-import { blockNextCall, createArticleHtml, createLongText, listRequests, TIDES_TEXT } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { startTestWorker } from "@test/startTestWorker";
+import {
+    blockNextCall,
+    createArticleHtml,
+    createLongText,
+    listRequests,
+    TIDES_TEXT,
+} from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const PAGE_URL = "https://example.com/tides";
 

@@ -8,8 +8,8 @@ import { updateRecord, type RecordChanges } from "@/storage/records";
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import { createNodeSqliteDriver, openNodeConnection } from "@test/createNodeSqliteDriver";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertIndexedArticle } from "@test/insertIndexedArticle";
-import { searchLibrary } from "@test/searchLibrary";
+import { insertIndexedArticle } from "@test/factories/insertIndexedArticle";
+import { searchLibrary } from "@test/support/searchLibrary";
 
 function updateAndIndex(database: Database, articleId: string, changes: RecordChanges<"article">): Promise<void> {
     return database.runTransaction(async (transaction) => {

@@ -8,8 +8,8 @@ import { addTagsByName } from "@/domain/tags/addTagsByName";
 import { listArticleTags } from "@/storage/articleTags";
 import type { Database } from "@/storage/database";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertIndexedArticle } from "@test/insertIndexedArticle";
-import { searchLibrary } from "@test/searchLibrary";
+import { insertIndexedArticle } from "@test/factories/insertIndexedArticle";
+import { searchLibrary } from "@test/support/searchLibrary";
 
 const FILLER_PARAGRAPHS = "Filler text of no interest.\n\n".repeat(100);
 

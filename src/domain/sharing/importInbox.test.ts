@@ -8,10 +8,10 @@ import { countArticles } from "@/storage/articles";
 import type { Database } from "@/storage/database";
 import { findRecord } from "@/storage/records";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
-import { SHARED_PAGE_HTML, SHARED_PAGE_URL } from "@test/sharedPage";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { listArticleTagNames, proposeTags } from "@test/factories/tagFactories";
 import { startTestWorker } from "@test/startTestWorker";
-import { listArticleTagNames, proposeTags } from "@test/tagFactories";
+import { SHARED_PAGE_HTML, SHARED_PAGE_URL } from "@test/support/sharedPage";
 
 const ENTRY_FIELDS = { version: 1, createdAt: 1_700_000_000_000 } as const;
 const HOUR_MS = 60 * 60_000;

@@ -7,11 +7,11 @@ import { mergeTags } from "@/domain/tags/mergeTags";
 import { renameTag } from "@/domain/tags/renameTag";
 import { listSourcesByConcept } from "@/storage/conceptSources";
 import { selectRecords } from "@/storage/records";
-import { listMostUsedTags } from "@/storage/tags";
+import { searchTags } from "@/storage/tags";
+import { getTagId } from "@test/factories/tagFactories";
 import { findInvariantViolations } from "@test/findInvariantViolations";
 import { readLibrarySnapshot } from "@test/sync/readLibrarySnapshot";
 import { startDevicePair, syncDevices, type SyncDevice } from "@test/sync/startSyncDevice";
-import { getTagId } from "@test/tagFactories";
 
 async function listConcepts({ database }: SyncDevice) {
     const concepts = await selectRecords(database, "concept", "WHERE mergedInto IS NULL ORDER BY title");
@@ -60,7 +60,7 @@ test("converges on one tag when two devices created it", async () => {
 
     await expectConvergence(phone, tablet);
 
-    expect(await listMostUsedTags(phone.database, 10)).toMatchObject([{ name: "Ocean", articleCount: 2 }]);
+    expect(await searchTags(phone.database, "", 10)).toMatchObject([{ name: "Ocean", articleCount: 2 }]);
 });
 
 test("keeps a concept hidden when another device created it too", async () => {
@@ -95,7 +95,7 @@ test("keeps the rename of a tag that another device has merged automatically", a
 
     await expectConvergence(tablet, phone);
 
-    expect(await listMostUsedTags(phone.database, 10)).toMatchObject([{ name: "Sea", articleCount: 2 }]);
+    expect(await searchTags(phone.database, "", 10)).toMatchObject([{ name: "Sea", articleCount: 2 }]);
 });
 
 test.each([
@@ -124,7 +124,7 @@ test("leaves one tag after opposite merges", async () => {
 
     await expectConvergence(phone, tablet);
 
-    expect(await listMostUsedTags(phone.database, 10)).toMatchObject([{ articleCount: 1 }]);
+    expect(await searchTags(phone.database, "", 10)).toMatchObject([{ articleCount: 1 }]);
 });
 
 test.each(["phone", "tablet"])(

@@ -11,9 +11,9 @@ import { selectRecords } from "@/storage/records";
 import { getSettings, updateSettings } from "@/storage/settings";
 import { countRemoteArticles } from "@/storage/syncedArticles";
 import { createMemoryFileStore } from "@dev/standIns/createMemoryFileStore";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { insertTestConcept } from "@test/factories/conceptFactories";
 import { readLibrarySnapshot } from "@test/sync/readLibrarySnapshot";
 import { startDevicePair, startSyncDevice, syncDevices, type SyncDevice } from "@test/sync/startSyncDevice";
 

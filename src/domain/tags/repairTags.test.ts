@@ -5,8 +5,8 @@ import type { Database } from "@/storage/database";
 import { insertRecord } from "@/storage/records";
 import { listHiddenTags } from "@/storage/tags";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
-import { listTagCounts } from "@test/tagFactories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { listTagCounts } from "@test/factories/tagFactories";
 
 let database: Database;
 

@@ -8,8 +8,8 @@ import { repairTags } from "@/domain/tags/repairTags";
 import { setTagHidden } from "@/domain/tags/setTagHidden";
 import type { Database } from "@/storage/database";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
-import { getTagId, listArticleTagNames, listTagCounts } from "@test/tagFactories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { getTagId, listArticleTagNames, listTagCounts } from "@test/factories/tagFactories";
 
 let database: Database;
 

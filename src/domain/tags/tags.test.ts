@@ -9,7 +9,13 @@ import { listArticleIdsByTag } from "@/storage/articleTags";
 import type { Database } from "@/storage/database";
 import { searchTags } from "@/storage/tags";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { getTagId, insertTaggedArticle, listArticleTagNames, listTagCounts, proposeTags } from "@test/tagFactories";
+import {
+    getTagId,
+    insertTaggedArticle,
+    listArticleTagNames,
+    listTagCounts,
+    proposeTags,
+} from "@test/factories/tagFactories";
 
 let database: Database;
 

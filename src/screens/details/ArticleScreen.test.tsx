@@ -4,12 +4,12 @@ import { addCorrection } from "@/domain/articles/addCorrection";
 import { deleteArticle } from "@/domain/articles/deleteArticle";
 import { deleteFailedJobs } from "@/domain/pipeline/failedJobs";
 import { ModelError } from "@/models/errors";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
 import { startTestApp } from "@test/startTestApp";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const TIDE_TEXT = "A spring tide is the highest. A neap tide is the lowest. Both follow the Moon.";
 const SIGN_IN_PAGE = '<title>Sign in</title><h1>Sign in to continue</h1><form><input type="password"></form>';

@@ -7,7 +7,7 @@ import { countArticles } from "@/storage/articles";
 import { createMemoryFileStore } from "@dev/standIns/createMemoryFileStore";
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
 import { pressControl, renderApp } from "@test/renderApp";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

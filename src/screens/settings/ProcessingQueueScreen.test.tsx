@@ -5,10 +5,10 @@ import { startRegeneration } from "@/domain/pipeline/regeneration";
 import { ModelError } from "@/models/errors";
 import { countArticles } from "@/storage/articles";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
-import { blockNextCall, TIDES_TEXT } from "@test/pipelineFixtures";
+import { insertTestArticle } from "@test/factories/articleFactories";
 import { pressControl, renderApp } from "@test/renderApp";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { blockNextCall, TIDES_TEXT } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const mockDisplay = { isKeptAwake: false };
 

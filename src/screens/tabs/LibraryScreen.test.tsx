@@ -3,10 +3,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { ArticleTile } from "@/components/library/ArticleTile";
 import { updateRecord } from "@/storage/records";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
 import { startTestApp } from "@test/startTestApp";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 // Each render of a row renders its tile, so the mock's calls count the row renders.
 jest.mock("@/components/library/ArticleTile", () => ({ ArticleTile: jest.fn(() => null) }));

@@ -1,9 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { insertRecord } from "@/storage/records";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { insertTestConcept } from "@test/factories/conceptFactories";
 import { pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
 

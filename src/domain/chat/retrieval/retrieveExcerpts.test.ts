@@ -3,9 +3,9 @@ import fc from "fast-check";
 import { resolveFollowUp } from "@/domain/chat/retrieval/resolveFollowUp";
 import { retrieveExcerpts } from "@/domain/chat/retrieval/retrieveExcerpts";
 import type { Database } from "@/storage/database";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertIndexedArticle } from "@test/insertIndexedArticle";
+import { insertTestConcept } from "@test/factories/conceptFactories";
+import { insertIndexedArticle } from "@test/factories/insertIndexedArticle";
 
 async function createLibrary(texts: string[]): Promise<Database> {
     const database = await createTestDatabase();

@@ -4,8 +4,8 @@ import { deleteArticle } from "@/domain/articles/deleteArticle";
 import { retryConceptRefresh } from "@/domain/concepts/retryConceptRefresh";
 import { ModelError } from "@/models/errors";
 import { TOKEN_BUDGETS } from "@/models/tokenBudgets";
-import { insertTestConcept } from "@test/conceptFactories";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { insertTestConcept } from "@test/factories/conceptFactories";
 import { formatKeyPoints, startTestWiki } from "@test/startTestWiki";
 
 /** Source n reads "Tides at port n rise and rise…". With 74 repetitions, it is as long as an excerpt can be. */

@@ -1,7 +1,7 @@
-import { listContentWords } from "@/domain/concepts/mentionsName";
 import { getMergeRoot } from "@/domain/concepts/merging/mergeRoots";
 import { listNames } from "@/domain/concepts/names/conceptNames";
 import { getNameKey } from "@/domain/concepts/names/getNameKey";
+import { listContentWords } from "@/domain/concepts/names/mentionsName";
 import { searchConcepts } from "@/domain/concepts/searchConcepts";
 import type { Concept, ConceptWithSourceCount, MergeCandidate } from "@/models/concept";
 import { listRelatedConcepts } from "@/storage/conceptLinks";

@@ -1,9 +1,9 @@
 import { findSummaryLinks } from "@/domain/concepts/findSummaryLinks";
-import { mentionsName } from "@/domain/concepts/mentionsName";
 import { listNameKeys } from "@/domain/concepts/names/conceptNames";
 import { haveMatchingKeys } from "@/domain/concepts/names/findMatchingConcept";
 import { getNameKey } from "@/domain/concepts/names/getNameKey";
 import { listCandidateKeys } from "@/domain/concepts/names/listCandidateKeys";
+import { mentionsName } from "@/domain/concepts/names/mentionsName";
 import { normalizeProposedNames } from "@/domain/concepts/names/normalizeProposedNames";
 
 function createNames(title: string, aliases: string[] = []) {

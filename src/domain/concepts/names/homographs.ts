@@ -1,6 +1,6 @@
-import { isBroaderOrNarrower } from "@/domain/concepts/mentionsName";
 import { listNames } from "@/domain/concepts/names/conceptNames";
 import { getNameKey } from "@/domain/concepts/names/getNameKey";
+import { isBroaderOrNarrower } from "@/domain/concepts/names/mentionsName";
 import type { ConceptNames } from "@/models/concept";
 import { LANGUAGE_ENDONYMS, type Language } from "@/models/language";
 import type { NameMatch } from "@/storage/conceptNames";

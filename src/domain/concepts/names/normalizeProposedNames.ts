@@ -1,6 +1,6 @@
-import { isBroaderOrNarrower } from "@/domain/concepts/mentionsName";
 import { selectAliases } from "@/domain/concepts/names/conceptNames";
 import { splitNameUnits } from "@/domain/concepts/names/getNameKey";
+import { isBroaderOrNarrower } from "@/domain/concepts/names/mentionsName";
 import { normalizeText } from "@/domain/validateText";
 import type { ConceptNames } from "@/models/concept";
 import { LIMITS } from "@/models/limits";

@@ -3,9 +3,9 @@ import { repairConcepts } from "@/domain/concepts/repair/repairConcepts";
 import { findConceptById, listTopConcepts } from "@/storage/concepts";
 import type { Database } from "@/storage/database";
 import { deleteRecord, updateRecord } from "@/storage/records";
-import { insertTestConcept } from "@test/conceptFactories";
 import { createTestDatabase } from "@test/createTestDatabase";
-import { insertTestArticle } from "@test/factories";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { insertTestConcept } from "@test/factories/conceptFactories";
 import { findInvariantViolations } from "@test/findInvariantViolations";
 
 async function createDatabaseWithTwoArticles(): Promise<Database> {

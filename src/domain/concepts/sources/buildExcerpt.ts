@@ -1,4 +1,4 @@
-import { mentionsName } from "@/domain/concepts/mentionsName";
+import { mentionsName } from "@/domain/concepts/names/mentionsName";
 import type { LocatedExcerpt } from "@/models/concept";
 import { estimateTokenCount } from "@/utils/text/estimateTokenCount";
 import type { Sentence } from "@/utils/text/splitSentences";

@@ -1,10 +1,10 @@
 import { countListTokens } from "@/domain/ai/countListTokens";
 import { mapChunks } from "@/domain/ai/mapChunks";
 import type { StepContext } from "@/domain/ai/stepContext";
-import { mentionsName } from "@/domain/concepts/mentionsName";
 import { listNameKeys, listNames, selectAliases } from "@/domain/concepts/names/conceptNames";
 import { haveMatchingKeys } from "@/domain/concepts/names/findMatchingConcept";
 import { findMentionedConcepts } from "@/domain/concepts/names/findMentionedConcepts";
+import { mentionsName } from "@/domain/concepts/names/mentionsName";
 import { normalizeProposedNames } from "@/domain/concepts/names/normalizeProposedNames";
 import { buildExcerpt } from "@/domain/concepts/sources/buildExcerpt";
 import type { ConceptProposal } from "@/models/concept";

@@ -8,8 +8,8 @@ import { changeGenerationLanguage } from "@/domain/language/changeGenerationLang
 import { ModelError } from "@/models/errors";
 import { listRelatedConcepts } from "@/storage/conceptLinks";
 import { listSourcesByArticle } from "@/storage/conceptSources";
-import { listRequests } from "@test/pipelineFixtures";
 import { formatKeyPoints, startTestWiki } from "@test/startTestWiki";
+import { listRequests } from "@test/support/pipelineFixtures";
 
 describe("matching", () => {
     test.each([

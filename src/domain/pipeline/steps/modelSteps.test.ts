@@ -10,10 +10,10 @@ import { getArticle } from "@/storage/articles";
 import { listArticleTags } from "@/storage/articleTags";
 import { parseBlocks } from "@/utils/text/parseBlocks";
 import { createTestServices } from "@test/createTestServices";
-import { createFakeSystemAI, type FakeSystemAIOptions } from "@test/fakeSystemAI";
-import { createLongText, listRequests, TIDES_TEXT } from "@test/pipelineFixtures";
+import { createFakeSystemAI, type FakeSystemAIOptions } from "@test/fakes/fakeSystemAI";
 import { startTestWiki } from "@test/startTestWiki";
 import { startTestWorker } from "@test/startTestWorker";
+import { createLongText, listRequests, TIDES_TEXT } from "@test/support/pipelineFixtures";
 
 async function processText(text: string, options: FakeSystemAIOptions = {}, deviceLanguageTag = "en") {
     const systemAI = createFakeSystemAI(options);

@@ -9,13 +9,13 @@ import { ModelError, ProcessingError } from "@/models/errors";
 import { countArticles, getArticle } from "@/storage/articles";
 import { listArticleTags } from "@/storage/articleTags";
 import { listCorrections } from "@/storage/corrections";
-import { createFakeFetch } from "@test/createFakeFetch";
 import { createTestServices } from "@test/createTestServices";
-import { insertTestArticle } from "@test/factories";
-import { createFakeSystemAI } from "@test/fakeSystemAI";
-import { createArticleHtml, createLongText, listRequests } from "@test/pipelineFixtures";
-import { saveProcessedArticle } from "@test/saveProcessedArticle";
+import { insertTestArticle } from "@test/factories/articleFactories";
+import { createFakeFetch } from "@test/fakes/createFakeFetch";
+import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 import { startTestWorker } from "@test/startTestWorker";
+import { createArticleHtml, createLongText, listRequests } from "@test/support/pipelineFixtures";
+import { saveProcessedArticle } from "@test/support/saveProcessedArticle";
 
 const PAGE_URL = "https://example.com/tides";
 const SHORT_URL = "https://short.example/t";

@@ -1,4 +1,4 @@
-import type { FakeSystemAI } from "@test/fakeSystemAI";
+import type { FakeSystemAI } from "@test/fakes/fakeSystemAI";
 
 type TaskName = keyof FakeSystemAI["tasks"];
 

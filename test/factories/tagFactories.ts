@@ -2,8 +2,8 @@ import { applyAutomaticTags } from "@/domain/tags/applyAutomaticTags";
 import { listArticleTags } from "@/storage/articleTags";
 import type { Database } from "@/storage/database";
 import type { NewRecord } from "@/storage/records";
-import { listMostUsedTags, listTagsByCurrentName } from "@/storage/tags";
-import { insertTestArticle } from "@test/factories";
+import { listTagsByCurrentName, searchTags } from "@/storage/tags";
+import { insertTestArticle } from "@test/factories/articleFactories";
 
 /** Applies `tagNames` as the result of automatic tagging in English. */
 export function proposeTags(database: Database, articleId: string, tagNames: string[]): Promise<void> {
@@ -38,5 +38,5 @@ export async function listArticleTagNames(database: Database, articleId: string)
 
 /** Returns the name and the article count of each visible tag, most used first. */
 export async function listTagCounts(database: Database): Promise<[string, number][]> {
-    return (await listMostUsedTags(database, 100)).map((tag) => [tag.name, tag.articleCount]);
+    return (await searchTags(database, "", 100)).map((tag) => [tag.name, tag.articleCount]);
 }

@@ -29,6 +29,7 @@ const [nodeModulesPattern, ...otherIgnorePatterns] = iosPreset.transformIgnorePa
 const baseProject = {
     roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test", "<rootDir>/bench"],
     resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/setup/setUpTestFile.js"],
     moduleNameMapper: {
         "\\.css$": "<rootDir>/test/setup/emptyModule.js",
         "^@/(.*)$": "<rootDir>/src/$1",
@@ -42,33 +43,20 @@ const baseProject = {
     ],
 };
 
-const logicSetupFiles = ["<rootDir>/test/setup/setUpGlobals.js"];
-const renderingSetupFiles = [...logicSetupFiles, "<rootDir>/test/setup/setUpRendering.js"];
-
 module.exports = {
-    testTimeout: 60000,
+    // With a cold cache, a test also waits for Babel to transform the modules that it loads lazily.
+    testTimeout: 240_000,
+    // Each worker transforms the same modules at the start, so more workers gain little.
+    maxWorkers: "50%",
+    workerIdleMemoryLimit: "1500MB",
     globalSetup: "<rootDir>/test/setup/compileStyles.js",
     projects: [
         {
             ...baseProject,
-            displayName: "logic",
-            preset: "jest-expo/ios",
-            testMatch: ["**/*.test.ts"],
-            setupFilesAfterEnv: logicSetupFiles,
-        },
-        {
-            ...baseProject,
             displayName: "ios",
             preset: "jest-expo/ios",
-            testMatch: ["**/*.test.tsx", "!**/*.android.test.tsx"],
-            setupFilesAfterEnv: renderingSetupFiles,
+            testMatch: ["**/*.test.{ts,tsx}", "!**/*.android.test.tsx"],
         },
-        {
-            ...baseProject,
-            displayName: "android",
-            preset: "jest-expo/android",
-            testMatch: ["**/*.android.test.tsx"],
-            setupFilesAfterEnv: renderingSetupFiles,
-        },
+        { ...baseProject, displayName: "android", preset: "jest-expo/android", testMatch: ["**/*.android.test.tsx"] },
     ],
 };

@@ -19,7 +19,7 @@ require("react-native-css-interop/dist/runtime/native/styles").injectData(
     JSON.parse(require("node:fs").readFileSync(".expo/jest-styles.json", "utf8")),
 );
 
-require("@testing-library/react-native").configure({ asyncUtilTimeout: 15000 });
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 60_000 });
 
 // The worker updates the store at any time, not only inside act(), so React must not warn about such updates.
 beforeEach(() => {

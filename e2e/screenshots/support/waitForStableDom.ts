@@ -20,6 +20,6 @@ export function waitForStableDom(page: Page, debounceMs: number): Promise<void> 
             }
             observer.disconnect();
         },
-        [debounceMs, MAX_WAIT_MS],
+        [debounceMs, MAX_WAIT_MS] as const,
     );
 }

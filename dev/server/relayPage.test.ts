@@ -38,32 +38,32 @@ function parseRelayedPage(response: IncomingMessage): unknown {
 }
 
 test("passes the bytes and the declared charset through unchanged", async () => {
-    const site = await startServer((_, response) => {
+    const siteUrl = await startServer((_, response) => {
         response.writeHead(200, { "content-type": "text/html; charset=shift_jis" }).end(Buffer.from([0x92, 0xaa]));
     });
 
-    const response = await requestRelay(site);
+    const response = await requestRelay(siteUrl);
 
     expect(parseRelayedPage(response)).toMatchObject({ headers: { "content-type": "text/html; charset=shift_jis" } });
     expect([...(await buffer(response))]).toEqual([0x92, 0xaa]);
 });
 
 test("reports the status and the URL at the end of a redirect", async () => {
-    const site = await startServer(({ url }, response) => {
+    const siteUrl = await startServer(({ url }, response) => {
         response.writeHead(url === "/short" ? 302 : 404, { location: "/article" }).end();
     });
 
-    const response = await requestRelay(`${site}/short`);
+    const response = await requestRelay(`${siteUrl}/short`);
 
-    expect(parseRelayedPage(response)).toMatchObject({ status: 404, url: `${site}/article` });
+    expect(parseRelayedPage(response)).toMatchObject({ status: 404, url: `${siteUrl}/article` });
 });
 
 test("forwards cookies in neither direction", async () => {
-    const site = await startServer(({ headers }, response) => {
+    const siteUrl = await startServer(({ headers }, response) => {
         response.writeHead(200, { "set-cookie": "site=1" }).end(headers.cookie ?? "no cookie");
     });
 
-    const response = await requestRelay(site, { ...PREVIEW_HEADERS, cookie: "preview=1" });
+    const response = await requestRelay(siteUrl, { ...PREVIEW_HEADERS, cookie: "preview=1" });
 
     expect(String(await buffer(response))).toBe("no cookie");
     expect(JSON.stringify(response.headers)).not.toContain("cookie");
@@ -71,11 +71,11 @@ test("forwards cookies in neither direction", async () => {
 
 test("stops downloading an endless page when the app aborts at its byte limit", async () => {
     let siteClosure: Promise<unknown> | undefined;
-    const site = await startServer((_, response) => {
+    const siteUrl = await startServer((_, response) => {
         siteClosure = once(response, "close");
         response.write("x".repeat(100_000));
     });
-    const response = await requestRelay(site);
+    const response = await requestRelay(siteUrl);
     await once(response, "data");
 
     response.destroy();
@@ -84,9 +84,9 @@ test("stops downloading an endless page when the app aborts at its byte limit", 
 });
 
 test("answers 502 when the site drops the connection", async () => {
-    const site = await startServer(({ socket }) => socket.destroy());
+    const siteUrl = await startServer(({ socket }) => socket.destroy());
 
-    expect((await requestRelay(site)).statusCode).toBe(502);
+    expect((await requestRelay(siteUrl)).statusCode).toBe(502);
 });
 
 test.each([

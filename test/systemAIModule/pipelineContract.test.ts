@@ -22,7 +22,7 @@ async function startPipeline(...responses: (string | Error)[]) {
 }
 
 /** Returns exactly 50,000 characters of distinct paragraphs. */
-function createLongText(createSentence: (number: number) => string): string {
+function createLongText(createSentence: (index: number) => string): string {
     const paragraphs = Array.from({ length: 600 }, (_, index) => createSentence(index).repeat(4).trim());
     return paragraphs.join("\n\n").slice(0, 50_000);
 }
@@ -180,8 +180,8 @@ describe("model output", () => {
 });
 
 describe("50,000 characters", () => {
-    const englishText = createLongText((number) => `On day ${number} the tide rose above the old harbor wall. `);
-    const japaneseText = createLongText((number) => `${number}日目には潮汐の影響で海面が古い岸壁を越えた。`);
+    const englishText = createLongText((index) => `On day ${index} the tide rose above the old harbor wall. `);
+    const japaneseText = createLongText((index) => `${index}日目には潮汐の影響で海面が古い岸壁を越えた。`);
 
     test.each([
         { language: "en", conceptTitle: "Tide", text: englishText },

@@ -8,7 +8,7 @@ function findToggle() {
     return screen.findByRole("switch", { name: "iCloud Sync" });
 }
 
-async function renderAndTurnOn(syncStore = createFakeSyncStore()) {
+async function renderAndEnableSync(syncStore = createFakeSyncStore()) {
     const services = createTestServices({ syncStore });
     await renderApp(services, "settings");
     fireEvent(await findToggle(), "valueChange", true);
@@ -16,20 +16,20 @@ async function renderAndTurnOn(syncStore = createFakeSyncStore()) {
 }
 
 test("shows the time of the last sync after sync is turned on", async () => {
-    await renderAndTurnOn();
+    await renderAndEnableSync();
 
     expect(await screen.findByText(/^Synced to your private iCloud today at \d/)).toBeOnTheScreen();
     expect(await findToggle()).toBeChecked();
 });
 
 test("shows that it is syncing while the server has not answered", async () => {
-    await renderAndTurnOn({ ...createFakeSyncStore(), pullRecords: () => new Promise(() => {}) });
+    await renderAndEnableSync({ ...createFakeSyncStore(), pullRecords: () => new Promise(() => {}) });
 
     expect(await screen.findByText("Syncing with your private iCloud…")).toBeOnTheScreen();
 });
 
 test("shows that it waits for a connection while offline", async () => {
-    const services = await renderAndTurnOn();
+    const services = await renderAndEnableSync();
 
     await act(async () => services.isOnline.setValue(false));
 
@@ -37,7 +37,7 @@ test("shows that it waits for a connection while offline", async () => {
 });
 
 test("turns the toggle off with the reason after a refusal", async () => {
-    await renderAndTurnOn(createFakeSyncStore({ errorCode: "quotaExceeded" }));
+    await renderAndEnableSync(createFakeSyncStore({ errorCode: "quotaExceeded" }));
 
     expect(await screen.findByText(/because your iCloud storage is full/)).toBeOnTheScreen();
     expect(await findToggle()).not.toBeChecked();

@@ -3,7 +3,7 @@ import { PRIORITIES } from "@/models/job";
 import { waitForDelay } from "@/utils/async/waitForDelay";
 import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
 
-const waitForever = () => new Promise<never>(() => {});
+const createPendingPromise = () => new Promise<never>(() => {});
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -20,11 +20,11 @@ test("runs waiting calls in priority order", async () => {
     expect(startOrder).toEqual(["chat", "interactive", "longDocument", "bulk"]);
 });
 
-test("frees the model when a call times out", async () => {
+test("starts the next call when a call times out", async () => {
     const { runModelCall } = createModelScheduler(createFakeSystemAI());
 
     const results = Promise.allSettled([
-        runModelCall(waitForever, { priority: PRIORITIES.chat, timeoutMs: 100 }),
+        runModelCall(createPendingPromise, { priority: PRIORITIES.chat, timeoutMs: 100 }),
         runModelCall(async () => "second", { priority: PRIORITIES.chat }),
     ]);
     await jest.advanceTimersByTimeAsync(100);

@@ -134,7 +134,7 @@ describe("corrections", () => {
     });
 });
 
-test("a rename during processing outlasts the generated title", async () => {
+test("the generated title does not overwrite a rename during processing", async () => {
     const services = createTestServices();
     const { database, worker } = await startTestWorker(services);
     const { startedCall, finishCall } = blockNextCall(services.systemAI, "extractConcepts");

@@ -46,6 +46,7 @@ test("starts no further step in the background", async () => {
     finishSummary();
 
     expect(await getSettledStatus()).not.toBe("done");
+    expect(services.systemAI.calls.at(-1)?.task).toBe("summarizeText");
 });
 
 test("continues when the app returns to the foreground", async () => {
@@ -73,20 +74,23 @@ test("imports and organizes a shared item in a background run", async () => {
 test.each([
     { isForeground: false, isFinished: false },
     { isForeground: true, isFinished: true },
-])("stops the worker on expiration only in the background (isForeground: $isForeground)", async (expected) => {
-    const { services, runtime, finishSummary, getSettledStatus } = await startAppDuringSummary();
-    const expirationController = new AbortController();
-    services.isForeground.setValue(false);
-    const backgroundRun = runtime.backgroundController.runInBackground(expirationController.signal);
-    await waitForDelay(0);
-    services.isForeground.setValue(expected.isForeground);
+])(
+    "stops the worker on expiration only in the background (isForeground: $isForeground)",
+    async ({ isForeground, isFinished }) => {
+        const { services, runtime, finishSummary, getSettledStatus } = await startAppDuringSummary();
+        const expirationController = new AbortController();
+        services.isForeground.setValue(false);
+        const backgroundRun = runtime.backgroundController.runInBackground(expirationController.signal);
+        await waitForDelay(0);
+        services.isForeground.setValue(isForeground);
 
-    expirationController.abort();
-    await backgroundRun;
-    finishSummary();
+        expirationController.abort();
+        await backgroundRun;
+        finishSummary();
 
-    expect((await getSettledStatus()) === "done").toBe(expected.isFinished);
-});
+        expect((await getSettledStatus()) === "done").toBe(isFinished);
+    },
+);
 
 test("gives a background run the worker of the running app", async () => {
     const services = createTestServices();

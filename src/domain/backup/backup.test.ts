@@ -225,9 +225,9 @@ describe("validation", () => {
         ],
         ["continues after its trailer", (text) => text + text, "backupInvalid"],
         ["has a line of 33 MB", () => "x".repeat(33_000_000), "backupInvalid"],
-    ])("refuses a file that %s and changes nothing", async (_description, damageText, code) => {
+    ])("refuses a file that %s and changes nothing", async (_description, corruptText, code) => {
         const { files, uri } = await createBackedUpLibrary();
-        files.bytesByUri.set(uri, Buffer.from(damageText(Buffer.from(files.bytesByUri.get(uri)!).toString())));
+        files.bytesByUri.set(uri, Buffer.from(corruptText(Buffer.from(files.bytesByUri.get(uri)!).toString())));
         const database = await createTestDatabase();
 
         await expect(inspectBackup({ files, uri })).rejects.toMatchObject({ code });

@@ -83,8 +83,8 @@ describe("editing", () => {
         const wiki = await startSmallWiki();
         await editConcept(wiki.database, wiki.tideId, { summary: "Mine." });
 
-        for (let number = 1; number <= 11; number++) {
-            await wiki.addArticle(`Tides reach port ${number} late.`);
+        for (let portNumber = 1; portNumber <= 11; portNumber++) {
+            await wiki.addArticle(`Tides reach port ${portNumber} late.`);
         }
 
         expect((await wiki.loadPage("Tide")).keyPoints).toHaveLength(10);

@@ -9,7 +9,7 @@ import { createTestDatabase } from "@test/createTestDatabase";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
 
 /** Starts a Japanese device with English output, on which the user has dismissed the banner. */
-async function startWithDismissedBanner() {
+async function startDeviceWithDismissedBanner() {
     const services = createTestServices({ getDeviceLanguageTag: (): string => "ja-JP" });
     const database = await createTestDatabase();
     await database.runTransaction((transaction) =>
@@ -37,7 +37,7 @@ async function startWithDismissedBanner() {
 
 describe("a dismissed banner", () => {
     test("stays dismissed after a restart", async () => {
-        const device = await startWithDismissedBanner();
+        const device = await startDeviceWithDismissedBanner();
 
         await device.restartWithLanguage("ja-JP");
 
@@ -45,7 +45,7 @@ describe("a dismissed banner", () => {
     });
 
     test("stays dismissed when only the region changes", async () => {
-        const device = await startWithDismissedBanner();
+        const device = await startDeviceWithDismissedBanner();
 
         await device.returnWithLanguage("ja-US");
 
@@ -53,7 +53,7 @@ describe("a dismissed banner", () => {
     });
 
     test("stays dismissed when the current generation language is chosen again", async () => {
-        const device = await startWithDismissedBanner();
+        const device = await startDeviceWithDismissedBanner();
 
         await changeGenerationLanguage(device.database, "en");
 
@@ -61,7 +61,7 @@ describe("a dismissed banner", () => {
     });
 
     test("returns when the device language changes", async () => {
-        const device = await startWithDismissedBanner();
+        const device = await startDeviceWithDismissedBanner();
 
         await device.returnWithLanguage("ko-KR");
 
@@ -71,7 +71,7 @@ describe("a dismissed banner", () => {
     test.each(["returnWithLanguage", "restartWithLanguage"] as const)(
         "returns when the device language changes and changes back (%s)",
         async (setLanguage) => {
-            const device = await startWithDismissedBanner();
+            const device = await startDeviceWithDismissedBanner();
 
             await device[setLanguage]("en-US");
             await device[setLanguage]("ja-JP");
@@ -81,7 +81,7 @@ describe("a dismissed banner", () => {
     );
 
     test("returns when the generation language changes and changes back", async () => {
-        const device = await startWithDismissedBanner();
+        const device = await startDeviceWithDismissedBanner();
 
         await changeGenerationLanguage(device.database, "de");
         await changeGenerationLanguage(device.database, "en");

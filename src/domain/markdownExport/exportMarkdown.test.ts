@@ -78,12 +78,12 @@ describe("archive", () => {
 
     test("numbers the sources in the order of their first citation, as the concept page does", async () => {
         const database = await createTestDatabase();
-        const uncited = await insertTestArticle(database, { title: "Orbits" });
-        const cited = await insertTestArticle(database, { title: "How tides work" });
+        const uncitedArticle = await insertTestArticle(database, { title: "Orbits" });
+        const citedArticle = await insertTestArticle(database, { title: "How tides work" });
         await insertTestConcept(database, {
             title: "Moon",
-            sourceArticleIds: [uncited.id, cited.id],
-            keyPoints: [{ text: "It pulls.", articleIds: [cited.id] }],
+            sourceArticleIds: [uncitedArticle.id, citedArticle.id],
+            keyPoints: [{ text: "It pulls.", articleIds: [citedArticle.id] }],
         });
 
         const note = (await exportNotes(database))["Concepts/Moon.md"];
@@ -106,7 +106,10 @@ describe("archive", () => {
         await insertTestConcept(database, { title: "Moon", sourceArticleIds });
         await insertTestConcept(database, { title: "Gravity", sourceArticleIds, hidden: true });
 
-        expect(JSON.stringify(await exportNotes(database))).not.toContain("Gravity");
+        const notes = await exportNotes(database);
+
+        expect(Object.keys(notes)).toContain("Concepts/Moon.md");
+        expect(JSON.stringify(notes)).not.toContain("Gravity");
     });
 
     test("is discarded when the export is cancelled", async () => {

@@ -38,6 +38,7 @@ async function collectQueryPlans(): Promise<{ sql: string; plan: string }[]> {
 test("processing an article scans neither the jobs nor the articles", async () => {
     const queryPlans = await collectQueryPlans();
 
+    expect(queryPlans).not.toHaveLength(0);
     expect(queryPlans.filter(({ plan }) => /SCAN (jobs|jobResults|articles)\b/.test(plan))).toEqual([]);
 });
 

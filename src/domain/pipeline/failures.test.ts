@@ -6,6 +6,7 @@ import { countArticles, getArticle } from "@/storage/articles";
 import { getQueueCounts } from "@/storage/jobCounts";
 import { findJobByArticleId } from "@/storage/jobs";
 import { listQueueFailures } from "@/storage/queueItems";
+import { selectRecords } from "@/storage/records";
 import { createTestServices, returnToForeground } from "@test/createTestServices";
 import { createFakeFetch } from "@test/fakes/createFakeFetch";
 import { createFakeSystemAI } from "@test/fakes/fakeSystemAI";
@@ -59,6 +60,32 @@ describe("attempts", () => {
             title: "example.com/tides",
         });
     });
+
+    test.each([
+        ["pageNeedsConsent", "We use cookies to improve your experience and to personalize advertising.", "Cookies"],
+        ["pageBlocked", "Verify you are human by completing the action below.", "Human"],
+        ["pageNeedsSignIn", "Please sign in to continue reading.", "Reading"],
+        ["pageServerError", "Something went wrong. Please try again later.", "Something"],
+    ])(
+        "a 200 response with %s keeps its link and yields no title or concept",
+        async (errorCode, message, conceptTitle) => {
+            const body = `<html><title>The Coast Post</title><body><main><p>${message}</p></main></body></html>`;
+            const fetch = createFakeFetch({ [PAGE_URL]: { body } });
+            const systemAI = createFakeSystemAI({ conceptTitles: [conceptTitle] });
+            const app = await startTestWorker(createTestServices({ fetch, systemAI }));
+
+            const articleId = await saveProcessedArticle(app, PAGE_URL);
+
+            expect(await getArticle(app.database, articleId)).toMatchObject({
+                status: "failed",
+                errorCode,
+                sourceUrl: PAGE_URL,
+                title: "example.com/tides",
+                originalText: "",
+            });
+            expect(await selectRecords(app.database, "concept", "")).toEqual([]);
+        },
+    );
 
     test("a model call that never returns times out, and the next article completes", async () => {
         const services = createTestServices();

@@ -108,23 +108,35 @@ test("stopping leaves the article in progress unchanged", async () => {
     expect(await findRegenerationProgress(database)).toBeNull();
 });
 
-test("reports its progress, and resumes after a restart", async () => {
-    const services = createTestServices();
-    const app = await startTestWorker(services);
-    await insertTestArticle(app.database, { outputLang: "de" });
-    await insertTestArticle(app.database, { outputLang: "de" });
-    const { startedCall, finishCall } = blockNextCall(services.systemAI, "extractConcepts");
-    await startRegeneration(app.database);
-    await startedCall;
-    finishCall();
-    await app.worker.suspendWorker();
-    expect(await findRegenerationProgress(app.database)).toEqual({ completedCount: 1, totalCount: 2 });
+describe("a regeneration that is suspended after the first of two articles", () => {
+    async function startSuspendedRegeneration() {
+        const services = createTestServices();
+        const app = await startTestWorker(services);
+        await insertTestArticle(app.database, { outputLang: "de" });
+        await insertTestArticle(app.database, { outputLang: "de" });
+        const { startedCall, finishCall } = blockNextCall(services.systemAI, "extractConcepts");
+        await startRegeneration(app.database);
+        await startedCall;
+        finishCall();
+        await app.worker.suspendWorker();
+        return { services, app };
+    }
 
-    await app.stopTestWorker();
-    const { database, worker } = await startTestWorker(services);
-    await worker.waitUntilIdle();
+    test("reports its progress", async () => {
+        const { app } = await startSuspendedRegeneration();
 
-    expect(await countRegenerableArticles(database)).toBe(0);
+        expect(await findRegenerationProgress(app.database)).toEqual({ completedCount: 1, totalCount: 2 });
+    });
+
+    test("resumes after a restart", async () => {
+        const { services, app } = await startSuspendedRegeneration();
+
+        await app.stopTestWorker();
+        const { database, worker } = await startTestWorker(services);
+        await worker.waitUntilIdle();
+
+        expect(await countRegenerableArticles(database)).toBe(0);
+    });
 });
 
 test("a failure leaves the article organized", async () => {

@@ -128,7 +128,7 @@ describe("scheduling", () => {
         expect(titles).toEqual(["Test note", "Import 1", "Import 0"]);
     });
 
-    test("an article that a newer save has overtaken is shown as queued", async () => {
+    test("an article that a newer save has preempted is shown as queued", async () => {
         const services = createTestServices();
         const { database } = await startTestWorker(services);
         const olderCall = blockNextCall(services.systemAI, "summarizeText");

@@ -33,7 +33,7 @@ describe("indexArticle", () => {
         expect(await searchLibrary(database, "limpet")).toEqual(["article"]);
     });
 
-    test("forgets the previous title after a rename", async () => {
+    test("removes the previous title from the index after a rename", async () => {
         const database = await createTestDatabase();
         await insertIndexedArticle(database, { id: "article", title: "Barnacle" });
 

@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function importAndProcess(): Promise<void> {
+async function processInbox(): Promise<void> {
     await importInbox({ services, database });
     await worker.waitUntilIdle();
 }
@@ -57,7 +57,7 @@ describe("items", () => {
     test("saves an entry under its ID, dated when it was shared", async () => {
         shareText("item");
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await findRecord(database, "article", "item")).toMatchObject({
             kind: "share",
@@ -68,7 +68,7 @@ describe("items", () => {
     test("saves a link with a caption as a URL article", async () => {
         shareText("item", "Tides explained https://example.com/t");
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await findRecord(database, "article", "item")).toMatchObject({
             kind: "url",
@@ -83,7 +83,7 @@ describe("items", () => {
     ] as const)("copies and organizes a shared %s", async (kind, fileName, expectedFileRef) => {
         shareFile("item", kind, fileName);
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await findRecord(database, "article", "item")).toMatchObject({
             kind,
@@ -97,7 +97,7 @@ describe("items", () => {
         services.shareInbox.addEntry("first", manifest, { "a.pdf": "bytes" });
         services.shareInbox.addEntry("second", manifest, { "a.pdf": "bytes" });
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await countArticles(database)).toBe(1);
     });
@@ -111,7 +111,7 @@ describe("items", () => {
         await worker.waitUntilIdle();
         sharePage("item");
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await findRecord(database, "article", articleId)).toMatchObject({
             status: "done",
@@ -125,10 +125,10 @@ describe("failures", () => {
         silenceErrorLog();
         shareText("item");
         jest.spyOn(services.shareInbox, "deleteEntry").mockRejectedValueOnce(new Error("terminated"));
-        await importAndProcess();
+        await processInbox();
         await deleteArticle(database, "item");
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await countArticles(database)).toBe(0);
         expect(await services.shareInbox.listEntryIds()).toEqual([]);
@@ -145,7 +145,7 @@ describe("failures", () => {
         services.shareInbox.writeEntryFiles("faulty", entryFiles);
         shareText("item");
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await countArticles(database)).toBe(1);
     });
@@ -157,7 +157,7 @@ describe("failures", () => {
         services.shareInbox.writeEntryFiles("incomplete", { "attachment.pdf": "bytes" });
         services.getCurrentTime = () => Date.now() + ageHours * HOUR_MS;
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await services.shareInbox.listEntryIds()).toEqual(expectedEntryIds);
     });
@@ -168,9 +168,9 @@ describe("failures", () => {
         selectTags(["item"], ["Ocean"]);
         services.getCurrentTime = () => Date.now() + 25 * HOUR_MS;
         jest.spyOn(services.files, "copyFile").mockRejectedValueOnce(new InputError("storageFull", "disk is full"));
-        await importAndProcess();
+        await processInbox();
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await listArticleTagNames(database, "item")).toEqual(["Ocean"]);
     });
@@ -182,7 +182,7 @@ describe("tag selections", () => {
         shareText("first");
         shareText("second");
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await listArticleTagNames(database, "first")).toEqual(["Ocean"]);
         expect(await listArticleTagNames(database, "second")).toEqual(["Ocean"]);
@@ -191,10 +191,10 @@ describe("tag selections", () => {
     test("follows a selection that changes after the import", async () => {
         shareText("item");
         selectTags(["item"], ["Ocean"], 1);
-        await importAndProcess();
+        await processInbox();
         selectTags(["item"], ["Moon"], 2);
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await listArticleTagNames(database, "item")).toEqual(["Moon"]);
     });
@@ -204,7 +204,7 @@ describe("tag selections", () => {
         selectTags(["item"], ["Moon"], 2);
         selectTags(["item"], ["Ocean"], 1);
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await listArticleTagNames(database, "item")).toEqual(["Moon"]);
     });
@@ -214,7 +214,7 @@ describe("tag selections", () => {
         sharePage("item");
         selectTags(["item"], ["Ocean"]);
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await listArticleTagNames(database, articleId)).toEqual(["Ocean"]);
     });
@@ -226,7 +226,7 @@ describe("tag selections", () => {
         selectTags(["item"], ["Ocean"], 1);
         selectTags(["item"], [], 2);
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await listArticleTagNames(database, articleId)).toEqual(["Ocean"]);
     });
@@ -234,11 +234,11 @@ describe("tag selections", () => {
     test("follows an item that was merged into another article after its import", async () => {
         const target = await insertTestArticle(database);
         sharePage("item");
-        await importAndProcess();
+        await processInbox();
         await database.runTransaction((transaction) => mergeDuplicateArticle(transaction, "item", target.id));
         selectTags(["item"], ["Ocean"]);
 
-        await importAndProcess();
+        await processInbox();
 
         expect(await listArticleTagNames(database, target.id)).toEqual(["Ocean"]);
     });

@@ -12,7 +12,7 @@ import { findInvariantViolations } from "@test/findInvariantViolations";
 import { startDevicePair, syncDevices, type SyncDevice } from "@test/sync/startSyncDevice";
 
 const TEXT = "The tide rises twice a day. Most coasts see it. Harbors depend on it.";
-const URL = "https://example.com/tides";
+const PAGE_URL = "https://example.com/tides";
 
 async function startPairWithArticle(options?: Parameters<typeof startDevicePair>[0]) {
     const [phone, tablet] = await startDevicePair(options);
@@ -22,8 +22,8 @@ async function startPairWithArticle(options?: Parameters<typeof startDevicePair>
 }
 
 function savePage(device: SyncDevice, body: string): Promise<string> {
-    device.services.fetch.pagesByUrl[URL] = { body, contentType: "text/plain" };
-    return device.saveArticle(URL);
+    device.services.fetch.pagesByUrl[PAGE_URL] = { body, contentType: "text/plain" };
+    return device.saveArticle(PAGE_URL);
 }
 
 async function savePhoto({ database, services: { files } }: SyncDevice): Promise<string> {

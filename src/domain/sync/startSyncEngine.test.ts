@@ -31,13 +31,21 @@ describe("scheduling", () => {
         expect(isOnServer(device, articleId)).toBe(true);
     });
 
-    test("pushes a local change within 3 seconds, and then holds no timer", async () => {
+    test("pushes a local change within 3 seconds", async () => {
         const device = await startSyncDevice();
 
         const articleId = await device.saveArticle(TEXT);
         await jest.advanceTimersByTimeAsync(3000);
 
         expect(isOnServer(device, articleId)).toBe(true);
+    });
+
+    test("has no timer after a push", async () => {
+        const device = await startSyncDevice();
+
+        await device.saveArticle(TEXT);
+        await jest.advanceTimersByTimeAsync(3000);
+
         expect(jest.getTimerCount()).toBe(0);
     });
 
@@ -54,14 +62,25 @@ describe("scheduling", () => {
         expect(isOnServer(device, articleId)).toBe(true);
     });
 
-    test("starts without waiting for a slow server, and pushes the changes of the previous launch", async () => {
+    test("starts without waiting for a slow server", async () => {
+        const device = await startSyncDevice();
+        await device.syncEngine.stopEngine();
+        device.syncStore.conditions.latencyMs = 10_000;
+
+        const syncEngine = await startSyncEngine(device);
+        const initialStatus = syncEngine.status.getValue();
+        await jest.runAllTimersAsync();
+
+        expect(initialStatus).toEqual({ state: "syncing" });
+    });
+
+    test("pushes the changes of the previous launch to a slow server", async () => {
         const device = await startSyncDevice();
         await device.syncEngine.stopEngine();
         const articleId = await device.saveArticle(TEXT);
         device.syncStore.conditions.latencyMs = 10_000;
 
-        const syncEngine = await startSyncEngine(device);
-        expect(syncEngine.status.getValue()).toEqual({ state: "syncing" });
+        await startSyncEngine(device);
         await jest.runAllTimersAsync();
 
         expect(isOnServer(device, articleId)).toBe(true);
@@ -90,7 +109,7 @@ describe("scheduling", () => {
         expect(isOnServer(device, articleId)).toBe(false);
     });
 
-    test("waits as long as a busy server asks", async () => {
+    test("waits for the retry delay of a throttled request", async () => {
         const device = await startSyncDevice();
         const articleId = await device.saveArticle(TEXT);
         device.syncStore.conditions.errorCode = "throttled";

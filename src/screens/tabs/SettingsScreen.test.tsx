@@ -8,7 +8,7 @@ import { pressControl, renderApp } from "@test/renderApp";
 import { startTestApp } from "@test/startTestApp";
 
 /** Renders Settings with a German article and without the German to English download. */
-async function renderWithoutTranslationDownload() {
+async function renderSettingsWithDownloadHint() {
     const services = createTestServices();
     services.systemAI.tasks.getTranslationStatus = async () => "downloadable";
     const { database } = await startTestApp(services);
@@ -61,7 +61,7 @@ test("offers Regenerate all for articles in another language, and then shows its
 });
 
 test("explains how to download a language pair that the library needs", async () => {
-    await renderWithoutTranslationDownload();
+    await renderSettingsWithDownloadHint();
 
     await pressControl(/^Speed up translation/);
 
@@ -69,7 +69,7 @@ test("explains how to download a language pair that the library needs", async ()
 });
 
 test("removes the download hint when the user returns with the pair installed", async () => {
-    const services = await renderWithoutTranslationDownload();
+    const services = await renderSettingsWithDownloadHint();
 
     services.systemAI.tasks.getTranslationStatus = async () => "installed";
     returnToForeground(services);

@@ -11,8 +11,8 @@ async function createAdapter() {
     return { store, nativeModule, server, saveRecords, listBatchSizes };
 }
 
-function createVersions(count: number, title = "Tides") {
-    return Array.from({ length: count }, (_, index) => createThreadVersion({ id: `thread-${index}`, title }));
+function createVersions(versionCount: number, title = "Tides") {
+    return Array.from({ length: versionCount }, (_, index) => createThreadVersion({ id: `thread-${index}`, title }));
 }
 
 function createCloudRecord(payload: string) {

@@ -24,6 +24,11 @@ describe("availability", () => {
         const systemAI = createSystemAI({ nativeModule: null, isForeground: createObservableValue(true) });
 
         expect(await systemAI.getAvailability()).toBe("deviceUnsupported");
+    });
+
+    test("rejects a task as unavailable on a platform without the module", async () => {
+        const systemAI = createSystemAI({ nativeModule: null, isForeground: createObservableValue(true) });
+
         await expect(systemAI.summarizeText(SUMMARY_REQUEST, signal)).rejects.toMatchObject({ code: "unavailable" });
     });
 });

@@ -12,8 +12,8 @@ import { formatKeyPoints, startTestWiki } from "@test/startTestWiki";
 async function startWikiWithSources(sourceCount: number, repetitionCount = 30) {
     const wiki = await startTestWiki({ conceptTitles: ["Tide"] });
     const articleIds: string[] = [];
-    for (let number = 1; number <= sourceCount; number++) {
-        const originalText = `Tides at port ${number} rise${" and rise".repeat(repetitionCount)}.`;
+    for (let portNumber = 1; portNumber <= sourceCount; portNumber++) {
+        const originalText = `Tides at port ${portNumber} rise${" and rise".repeat(repetitionCount)}.`;
         articleIds.push((await insertTestArticle(wiki.database, { originalText })).id);
     }
     const concept = await insertTestConcept(wiki.database, { sourceArticleIds: articleIds });
@@ -29,18 +29,19 @@ async function startWikiWithSources(sourceCount: number, repetitionCount = 30) {
 test("50 articles on one topic are 50 sources, and every request fits the context", async () => {
     const wiki = await startTestWiki({ conceptTitles: ["Tide"] });
 
-    for (let number = 1; number <= 50; number++) {
-        await wiki.addArticle(`Tides at port ${number} rise${" and rise".repeat(40)}.`);
+    for (let portNumber = 1; portNumber <= 50; portNumber++) {
+        await wiki.addArticle(`Tides at port ${portNumber} rise${" and rise".repeat(40)}.`);
     }
 
     const tokenCounts = wiki
         .listRefreshRequests()
         .map(({ title, excerpts }) => countListTokens([title, ...excerpts.map(({ text }) => text)]));
+    expect(tokenCounts).not.toHaveLength(0);
     expect(Math.max(...tokenCounts)).toBeLessThanOrEqual(TOKEN_BUDGETS.summarizeConcept.inputTokenLimit);
     expect((await wiki.loadPage("Tide")).sources).toHaveLength(50);
 });
 
-test("every excerpt of a large concept takes part", async () => {
+test("every excerpt of a large concept is sent to the model", async () => {
     const wiki = await startWikiWithSources(73);
 
     await wiki.refreshConcept();

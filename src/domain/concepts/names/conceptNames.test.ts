@@ -25,8 +25,8 @@ test.each([
     ["GPT-4", "ＧＰＴ４"],
     ["Moore's law", "Moore’s Law"],
     ["기계 학습", "기계학습"],
-])("%s and %s have the same key", (first, second) => {
-    expect(getNameKey(first)).toBe(getNameKey(second));
+])("%s and %s have the same key", (firstName, secondName) => {
+    expect(getNameKey(firstName)).toBe(getNameKey(secondName));
 });
 
 test.each([
@@ -42,8 +42,12 @@ test.each([
     ["Año", "Ano"],
     ["机器学习", "量子计算"],
     ["バス", "パス"],
-])("%s and %s have different keys", (first, second) => {
-    expect(getNameKey(first)).not.toBe(getNameKey(second));
+])("%s and %s have different keys", (firstName, secondName) => {
+    expect(getNameKey(firstName)).not.toBe(getNameKey(secondName));
+});
+
+test.each(["机器学习", "量子计算"])("%s has a non-empty key", (name) => {
+    expect(getNameKey(name)).toMatch(/\S/);
 });
 
 test("two equal aliases are not a match", () => {

@@ -31,7 +31,7 @@ export function ArticleKeyPoints({ article, actions }: ArticlePartProps): ReactN
     return (
         <Card className="gap-2 px-4 pb-4 pt-1">
             <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
-                <SectionLabel label={t("article.keyPoints")} />
+                <SectionLabel className="py-2" label={t("article.keyPoints")} />
                 <TextButton
                     icon="create-outline"
                     label={t("article.correct.action")}

@@ -89,9 +89,11 @@ export function AudioCapture({ initialSpokenLang }: { initialSpokenLang: string 
                         {formatTimecode(durationSeconds)}
                     </AppText>
                     <LevelMeter levels={levels} isLive={phase === "recording"} />
-                    <AppText variant="callout" color="foreground-secondary" className="text-center">
-                        {t(`add.recorder.phases.${phase}`)}
-                    </AppText>
+                    {!hasStartFailed && (
+                        <AppText variant="callout" color="foreground-secondary" className="text-center">
+                            {t(`add.recorder.phases.${phase}`)}
+                        </AppText>
+                    )}
                 </View>
             </ScrollView>
             <CaptureControls

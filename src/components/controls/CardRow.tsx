@@ -36,7 +36,7 @@ export function CardRow({
     const content = (
         <>
             {icon && (
-                <View className={description ? "self-start pt-3" : ""}>
+                <View className={description && !onPress ? "self-start pt-3" : ""}>
                     <Icon name={icon} color={isDestructive ? "danger" : "primary"} />
                 </View>
             )}

@@ -41,12 +41,12 @@ export function TextField({
                 </AppText>
             )}
             <View
-                className={`flex-row items-start gap-3 rounded-input border bg-surface-muted px-3 py-0.5 ${errorMessage ? "border-danger" : "border-surface-muted"}`}
+                className={`flex-row gap-3 rounded-input border bg-surface-muted px-3 py-0.5 ${props.multiline ? "items-start" : "items-center"} ${errorMessage ? "border-danger" : "border-surface-muted"}`}
             >
                 <BaseTextInput
                     aria-label={label}
                     textAlignVertical={props.multiline ? "top" : "center"}
-                    className={props.multiline ? "h-32 py-3" : "py-2"}
+                    className={props.multiline ? "my-2 h-28 py-1" : "py-2"}
                     {...props}
                 />
                 {trailingControl}

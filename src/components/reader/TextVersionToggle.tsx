@@ -6,14 +6,13 @@ import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import type { TextVersion } from "@/domain/reader/locatePassage";
 import { useFormatters } from "@/hooks/useFormatters";
 import type { Article } from "@/models/article";
-import { LANGUAGE_ENDONYMS } from "@/models/language";
 
 type TextVersionToggleProps = { article: Article; version: TextVersion; onSelect: (version: TextVersion) => void };
 
 /** Switches between an article's translation and its original. An untranslated article has no toggle. */
 export function TextVersionToggle({ article, version, onSelect }: TextVersionToggleProps): ReactNode {
     const { t } = useTranslation();
-    const { formatLanguageName } = useFormatters();
+    const { formatLanguageName, formatLanguageLabel } = useFormatters();
     const { translatedText, outputLang, originalLang } = article;
 
     if (translatedText === null || outputLang === null || originalLang === null) {
@@ -26,7 +25,7 @@ export function TextVersionToggle({ article, version, onSelect }: TextVersionTog
                 selectedValue={version}
                 onSelect={onSelect}
                 options={[
-                    { value: "translatedText", label: LANGUAGE_ENDONYMS[outputLang] },
+                    { value: "translatedText", label: formatLanguageLabel(outputLang) },
                     {
                         value: "originalText",
                         label: t("article.original", { language: formatLanguageName(originalLang) }),

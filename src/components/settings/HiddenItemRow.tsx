@@ -32,6 +32,7 @@ export function HiddenItemRow({ item }: { item: HiddenItem }): ReactNode {
                 label={t("common.restore")}
                 accessibilityLabel={t("settings.hidden.restoreItem", { name })}
                 onPress={restoreItem}
+                className="justify-end"
             />
         </View>
     );

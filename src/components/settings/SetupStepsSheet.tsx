@@ -30,9 +30,14 @@ export function SetupStepsSheet({
     ...props
 }: SetupStepsSheetProps): ReactNode {
     const { t } = useTranslation();
+    const button = offersSettings ? (
+        <Button label={t("common.openSettings")} onPress={() => Linking.openSettings()} />
+    ) : (
+        <Button label={t("common.done")} onPress={props.onClose} />
+    );
 
     return (
-        <BottomSheet {...props}>
+        <BottomSheet {...props} footer={button}>
             <AppText variant="callout" color="foreground-secondary">
                 {message}
             </AppText>
@@ -45,11 +50,6 @@ export function SetupStepsSheet({
                     </View>
                 ))}
             </Card>
-            {offersSettings ? (
-                <Button label={t("common.openSettings")} onPress={() => Linking.openSettings()} />
-            ) : (
-                <Button label={t("common.done")} onPress={props.onClose} />
-            )}
         </BottomSheet>
     );
 }

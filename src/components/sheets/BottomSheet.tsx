@@ -14,6 +14,8 @@ type BottomSheetProps = SheetProps & {
     title: string;
     /** "content" fits and scrolls its children. "list" is tall and leaves margins and scrolling to its children. */
     layout?: "content" | "list";
+    /** Stays visible below `children` while they scroll. */
+    footer?: ReactNode;
     children: ReactNode;
 };
 
@@ -26,7 +28,7 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
     return isPresented ? <PresentedSheet {...props} /> : null;
 }
 
-function PresentedSheet({ isOpen, onClose, title, layout = "content", children }: BottomSheetProps): ReactNode {
+function PresentedSheet({ isOpen, onClose, title, layout = "content", footer, children }: BottomSheetProps): ReactNode {
     const { t } = useTranslation();
     const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -81,6 +83,7 @@ function PresentedSheet({ isOpen, onClose, title, layout = "content", children }
                                 {children}
                             </ScrollView>
                         )}
+                        {footer && <View className="px-5 pb-5 pt-2">{footer}</View>}
                     </SheetContext>
                 </View>
             </SheetFrame>

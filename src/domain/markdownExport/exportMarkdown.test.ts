@@ -176,3 +176,11 @@ test.each([
 ])("writes %s in article text so that it reads as it does in the app", (_description, text, expected) => {
     expect(formatBodyText(text)).toBe(expected);
 });
+
+test("refuses more notes than a ZIP archive can list", async () => {
+    const titles = Array.from({ length: 32_768 }, (_, index) => ({ id: String(index), title: "Tides" }));
+    const database = await createTestDatabase();
+    jest.spyOn(database, "selectRows").mockResolvedValue(titles);
+
+    await expect(exportNotes(database)).rejects.toThrow("The export has 65536 notes, the limit is 65535");
+});

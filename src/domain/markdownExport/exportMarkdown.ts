@@ -6,6 +6,7 @@ import { buildConceptNote } from "@/domain/markdownExport/buildConceptNote";
 import { createZipWriter } from "@/domain/markdownExport/createZipWriter";
 import type { NoteLabels } from "@/domain/markdownExport/noteFormat";
 import { reportProgress, type TaskControls } from "@/domain/reportProgress";
+import { CodedError } from "@/models/errors";
 import type { FileStore } from "@/models/fileStore";
 import type { Database } from "@/storage/database";
 import { listArticleTitles, listConceptTitles } from "@/storage/exportTitles";
@@ -15,6 +16,8 @@ type ExportRequest = TaskControls & { database: Database; files: FileStore; labe
 type MarkdownExport = { uri: string; counts: { concept: number; article: number } };
 
 const NOTES_PER_PROGRESS_REPORT = 10;
+/** The entry count of a ZIP archive without Zip64 is a 16-bit field. */
+const MAX_NOTE_COUNT = 65_535;
 
 /** Writes a ZIP archive with one note for each visible concept and each article. A failure leaves no file. */
 export async function exportMarkdown(request: ExportRequest): Promise<MarkdownExport> {
@@ -26,6 +29,13 @@ export async function exportMarkdown(request: ExportRequest): Promise<MarkdownEx
         ...concepts.map((concept) => ({ ...concept, directory: labels.concepts, buildNote: buildConceptNote })),
         ...articles.map((article) => ({ ...article, directory: labels.articles, buildNote: buildArticleNote })),
     ];
+    if (notes.length > MAX_NOTE_COUNT) {
+        throw new CodedError(
+            "exportTooManyNotes",
+            `The export has ${notes.length} notes, the limit is ${MAX_NOTE_COUNT}`,
+            { details: { limit: MAX_NOTE_COUNT } },
+        );
+    }
     const namesById = assignNoteNames(notes, labels.untitled);
 
     const fileWriter = await files.createExportFile(`Tidefolio-${lightFormat(exportedAt, "yyyy-MM-dd")}.zip`);

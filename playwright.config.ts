@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { findChromiumPath } from "./e2e/support/findChromiumPath";
@@ -26,7 +28,7 @@ export default defineConfig({
     testDir: "e2e/flows",
     globalSetup: require.resolve("./e2e/support/serveBundleSnapshot"),
     fullyParallel: true,
-    workers: 2,
+    workers: Math.ceil(availableParallelism() / 2),
     forbidOnly: Boolean(process.env.CI),
     reporter: "list",
     timeout: 180_000,

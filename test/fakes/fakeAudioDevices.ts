@@ -1,6 +1,7 @@
 export const RECORDING_URI = "file:///cache/recording.m4a";
 
 export type FakePlayer = ReturnType<typeof createFakePlayer>;
+
 /** Creates the part of an expo-audio player that the app uses, for a file that has finished loading. */
 export function createFakePlayer({ duration = 90, error = null as string | null } = {}) {
     return {

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { readdirSync, readFileSync, statSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import { BYTES_PER_MEGABYTE } from "@/models/limits";
@@ -38,6 +39,8 @@ withTemporaryDirectory((outputDirectory) => {
     const options = [
         ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
         ...(CAN_COMPILE_BYTECODE ? [] : ["--no-bytecode"]),
+        // By default, Metro uses one worker on two cores.
+        `--max-workers=${availableParallelism()}`,
     ];
     runExpoTool("expo", ["export", ...options, "--source-maps", "--output-dir", outputDirectory], PROJECT_DIRECTORY);
 
